@@ -1,0 +1,5 @@
+export * from './ids';
+export * from './local-date';
+export * from './parse-decimal';
+export * from './schemas';
+export * from './weight';

@@ -1,0 +1,2 @@
+export * from './total-load';
+export * from './workout';
