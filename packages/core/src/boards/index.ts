@@ -1,1 +1,3 @@
 export * from './board';
+export * from './board-name';
+export * from './grips';
