@@ -1,1 +1,4 @@
-export {};
+export * from './entitlement';
+export * from './products';
+export * from './purchase-contract';
+export * from './store-purchase';
