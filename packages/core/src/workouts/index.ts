@@ -1,2 +1,4 @@
+export * from './manual-workout';
 export * from './total-load';
 export * from './workout';
+export * from './workout-results';
