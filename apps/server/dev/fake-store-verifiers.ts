@@ -1,0 +1,5 @@
+import type { StoreVerifiers } from '../src/purchases/store-verifiers';
+
+export function createFakeStoreVerifiers(): StoreVerifiers {
+  return {};
+}

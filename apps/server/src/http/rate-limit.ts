@@ -1,0 +1,61 @@
+import { createHash } from 'node:crypto';
+
+import { getTableName } from 'drizzle-orm';
+import {
+  type RateLimiterAbstract,
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
+
+import type { Database } from '../database/database';
+import { ApiError } from './api-error';
+import { rateLimits } from './rate-limit-tables';
+
+export interface RateLimit {
+  /** A unique plural noun phrase for the error message, such as "codes per address". */
+  name: string;
+  maxCount: number;
+  windowSec: number;
+}
+
+export interface RateLimiter {
+  /** Counts one use by `key`. Throws a 429 `ApiError` above the limit. */
+  consume(key: string): Promise<void>;
+}
+
+async function consumePoint(
+  limiter: RateLimiterAbstract,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (error) {
+    if (!(error instanceof RateLimiterRes)) throw error;
+    const message = `The limit is ${limit.maxCount} ${limit.name} in ${limit.windowSec} s`;
+    const retryAfterSec = Math.ceil(error.msBeforeNext / 1000);
+    throw new ApiError(429, 'rateLimited', message, { 'retry-after': String(retryAfterSec) });
+  }
+}
+
+/** Counts in PostgreSQL, so the limit holds across processes. Keys are stored hashed. */
+export function createSharedRateLimiter(database: Database, limit: RateLimit): RateLimiter {
+  const limiter = new RateLimiterPostgres({
+    storeClient: database.$client,
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    keyPrefix: limit.name,
+    points: limit.maxCount,
+    duration: limit.windowSec,
+  });
+  return {
+    consume: (key) => consumePoint(limiter, limit, createHash('sha256').update(key).digest('hex')),
+  };
+}
+
+/** Counts in this process, so it costs no query. */
+export function createLocalRateLimiter(limit: RateLimit): RateLimiter {
+  const limiter = new RateLimiterMemory({ points: limit.maxCount, duration: limit.windowSec });
+  return { consume: (key) => consumePoint(limiter, limit, key) };
+}

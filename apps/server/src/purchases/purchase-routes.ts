@@ -1,0 +1,11 @@
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+
+import type { Dependencies } from '../dependencies';
+
+export const purchaseRoutes: FastifyPluginCallbackZod<Dependencies> = (
+  _app,
+  _dependencies,
+  done,
+) => {
+  done();
+};
