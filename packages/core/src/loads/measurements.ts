@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { depthMmSchema } from '../boards';
-import { localDateSchema, syncedRecordSchema } from '../common';
+import { createDeterministicId, localDateSchema, syncedRecordSchema } from '../common';
 import { addedKgSchema, gripPositionSchema, handSchema, movementSchema } from '../plans';
 import { bodyWeightKgSchema } from '../workouts';
 
@@ -10,6 +10,11 @@ export const bodyWeightSchema = syncedRecordSchema.extend({
   weightKg: bodyWeightKgSchema,
 });
 export type BodyWeight = z.infer<typeof bodyWeightSchema>;
+
+/** A date has one body weight, also when two phones enter it. */
+export function createBodyWeightId(date: string): string {
+  return createDeterministicId('bodyWeight', date);
+}
 
 /** The heaviest load held for 7 s in a max-hang test. */
 export const maxTestSchema = syncedRecordSchema.extend({

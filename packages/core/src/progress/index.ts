@@ -1,1 +1,3 @@
-export {};
+export * from './progress-range';
+export * from './series-results';
+export * from './strength-series';
