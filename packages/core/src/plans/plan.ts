@@ -5,7 +5,6 @@ import {
   dateTimeSchema,
   idSchema,
   nameSchema,
-  type RecordInput,
   syncedRecordSchema,
 } from '../common';
 import { exerciseSchema } from './exercise';
@@ -38,10 +37,13 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const planSchema = syncedRecordSchema.extend({
+/** Checks each field on its own. Stored and received plans use `planSchema`. */
+export const planFieldsSchema = z.object({
+  id: idSchema,
   name: nameSchema,
   boardId: idSchema,
   weeks: createIntegerSchema(PLAN_LIMITS.weeks, 'weeks'),
+  /** The session count of the fullest week. A week without sessions is a rest week. */
   sessionsPerWeek: createIntegerSchema(PLAN_LIMITS.sessionsPerWeek, 'sessions'),
   level: levelSchema.nullable(),
   goal: goalSchema.nullable(),
@@ -52,5 +54,40 @@ export const planSchema = syncedRecordSchema.extend({
   archivedSessions: z.array(sessionSchema),
   createdAt: dateTimeSchema,
 });
+export type PlanDraft = z.infer<typeof planFieldsSchema>;
+
+/** Adds an issue to `context` for each rule between `weeks` and `sessions` that `plan` breaks. */
+export function checkPlanRules(
+  plan: Pick<PlanDraft, 'weeks' | 'sessions'>,
+  context: z.RefinementCtx,
+): void {
+  const maxSessionCount = PLAN_LIMITS.sessionsPerWeek.max;
+  const usedIds = new Set<string>();
+
+  plan.sessions.forEach((session, sessionIndex) => {
+    function addIssue(message: string): void {
+      context.addIssue({ code: 'custom', path: ['sessions', sessionIndex], message });
+    }
+
+    if (session.week > plan.weeks) {
+      addIssue(`A session is in week ${session.week}, but the plan ends with week ${plan.weeks}`);
+    }
+    if (session.week < (plan.sessions[sessionIndex - 1]?.week ?? 0)) {
+      addIssue('Sessions must be in the order of their weeks');
+    }
+    if (plan.sessions[sessionIndex - maxSessionCount]?.week === session.week) {
+      addIssue(`A week can have at most ${maxSessionCount} sessions`);
+    }
+    for (const { id } of [session, ...session.exercises]) {
+      if (usedIds.has(id)) addIssue('Sessions and exercises must have unique ids');
+      usedIds.add(id);
+    }
+  });
+}
+
+export const planDraftSchema = planFieldsSchema.superRefine(checkPlanRules);
+
+export const planSchema = planFieldsSchema
+  .extend(syncedRecordSchema.shape)
+  .superRefine(checkPlanRules);
 export type Plan = z.infer<typeof planSchema>;
-export type PlanDraft = RecordInput<Plan>;

@@ -1,1 +1,3 @@
+export * from './calculate-schedule';
 export * from './plan-schedule';
+export * from './training-days';
