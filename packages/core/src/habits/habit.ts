@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import {
+  createDeterministicId,
   dateTimeSchema,
   idSchema,
   localDateSchema,
   nameSchema,
+  type RecordInput,
   syncedRecordSchema,
   weekdaysSchema,
 } from '../common';
@@ -25,6 +27,13 @@ export const habitSchema = syncedRecordSchema.extend({
   createdAt: dateTimeSchema,
 });
 export type Habit = z.infer<typeof habitSchema>;
+export type HabitDraft = RecordInput<Habit>;
+
+export const habitFormSchema = z.object({
+  name: z.string().trim().pipe(nameSchema),
+  targetDays: weekdaysSchema.min(1, 'Choose at least one day'),
+});
+export type HabitFormValues = z.infer<typeof habitFormSchema>;
 
 export const checkInSchema = syncedRecordSchema.extend({
   habitId: idSchema,
@@ -32,3 +41,7 @@ export const checkInSchema = syncedRecordSchema.extend({
   createdAt: dateTimeSchema,
 });
 export type CheckIn = z.infer<typeof checkInSchema>;
+
+export function createCheckInId(habitId: string, date: string): string {
+  return createDeterministicId('checkIn', habitId, date);
+}

@@ -1,1 +1,4 @@
 export * from './earned-medal';
+export * from './evaluate-medals';
+export * from './medal-definitions';
+export * from './medal-metrics';
