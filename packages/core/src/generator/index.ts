@@ -1,1 +1,7 @@
-export {};
+export * from './drafts';
+export type { ExerciseAdjustment } from './fit-exercise';
+export * from './generate-plan';
+export * from './generate-sessions';
+export { countAvailableFingers, type GripOption } from './grip-options';
+export type { GripSource, GripSubstitution } from './grip-substitution';
+export * from './map-plan-to-board';

@@ -1,0 +1,88 @@
+import type { TargetGrip } from '../plans';
+import type { ExerciseDraft } from './drafts';
+import { type GripOption, LARGE_EDGE_DEPTH_MM } from './grip-options';
+
+/** A change that makes an exercise safe or possible on its new grip. */
+export type ExerciseAdjustment = 'loadCleared' | 'feetDown' | 'noHang' | 'offBoard';
+
+export interface FittedExercise {
+  exercise: ExerciseDraft;
+  adjustments: ExerciseAdjustment[];
+}
+
+interface FitInput {
+  exercise: ExerciseDraft;
+  /** The grip that `exercise` was written for. */
+  source: TargetGrip;
+  option: GripOption;
+  isBeginner: boolean;
+}
+
+const HAND_CHANGE_SEC = 5;
+
+const LIGHT_NO_HANG_NOTE =
+  'No-hang: stand and pull gently on the grip against a sling under your foot, at half effort or less.';
+const WORKING_NO_HANG_NOTE =
+  'No-hang: stand and lift a weight by the grip, or pull against a sling under your foot. Keep a few seconds in reserve, and take weight off if your fingers start to open.';
+const FEET_DOWN_NOTE =
+  'Keep your feet on the floor or a chair to take weight off: this grip is too small for your full weight yet.';
+const OFF_BOARD_NOTE = 'Use a pull-up bar: this board has no grip for this exercise.';
+
+/** The notes of generated and ready-made exercises describe a hang; a user's own note stays. */
+function replaceDesignedNote(exercise: ExerciseDraft, note: string): string {
+  return exercise.targetGrip || exercise.note === '' ? note : exercise.note;
+}
+
+function isTooSmallForBodyWeight({ source, option, isBeginner }: FitInput): boolean {
+  if (option.type === 'jug' || option.depthMm === null) return false;
+  if (option.depthMm >= LARGE_EDGE_DEPTH_MM) return false;
+  if (source.type === 'jug') return true;
+  return isBeginner && (source.depthMm === null || option.depthMm < source.depthMm);
+}
+
+function convertToNoHang({ isFeetDown, ...exercise }: ExerciseDraft): ExerciseDraft {
+  const isLight = isFeetDown === true || exercise.isWarmUp === true;
+  // `reps` counts both hands, so a single rep becomes one for each.
+  const timing = exercise.reps === 1 ? { reps: 2, restSec: HAND_CHANGE_SEC } : {};
+  return {
+    ...exercise,
+    ...timing,
+    movement: 'lift',
+    handMode: 'alternating',
+    addedKg: Math.max(exercise.addedKg, 0),
+    note: replaceDesignedNote(exercise, isLight ? LIGHT_NO_HANG_NOTE : WORKING_NO_HANG_NOTE),
+  };
+}
+
+function convertToFeetDown(exercise: ExerciseDraft): ExerciseDraft {
+  const note = replaceDesignedNote(exercise, FEET_DOWN_NOTE);
+  const feetDownExercise = { ...exercise, isFeetDown: true, addedKg: 0, note };
+  delete feetDownExercise.loadPercent;
+  return feetDownExercise;
+}
+
+function moveOffBoard(exercise: ExerciseDraft): ExerciseDraft {
+  const note = replaceDesignedNote(exercise, OFF_BOARD_NOTE);
+  const offBoardExercise = { ...exercise, leftGripId: null, rightGripId: null, note };
+  delete offBoardExercise.targetGrip;
+  return offBoardExercise;
+}
+
+/** Adjusts `exercise`, whose grip ids already refer to `option`, to what that grip allows. */
+export function fitExerciseToGrip(input: FitInput): FittedExercise {
+  const { exercise, option } = input;
+  const movement = exercise.movement ?? 'hang';
+  if (movement === 'lift') return { exercise, adjustments: [] };
+
+  const isTwoHanded = (exercise.handMode ?? 'both') === 'both';
+  const lacksSecondHand =
+    isTwoHanded && option.isOneHanded && exercise.leftGripId === exercise.rightGripId;
+  const isTooSmall = !exercise.isFeetDown && isTooSmallForBodyWeight(input);
+
+  if (movement !== 'hang' && (lacksSecondHand || isTooSmall)) {
+    return { exercise: moveOffBoard(exercise), adjustments: ['offBoard'] };
+  }
+  if (lacksSecondHand) return { exercise: convertToNoHang(exercise), adjustments: ['noHang'] };
+  if (isTooSmall) return { exercise: convertToFeetDown(exercise), adjustments: ['feetDown'] };
+  return { exercise, adjustments: [] };
+}
