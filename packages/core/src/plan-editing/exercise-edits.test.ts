@@ -47,7 +47,9 @@ describe('exercise edits', () => {
   });
 
   it('refuses a 51st exercise', () => {
-    const fullSession = buildSession({ exercises: Array.from({ length: 50 }, () => buildExercise()) });
+    const fullSession = buildSession({
+      exercises: Array.from({ length: 50 }, () => buildExercise()),
+    });
     const fullPlan = buildPlan({ sessions: [fullSession] });
     expect(() => putExercise(fullPlan, fullSession.id, first)).toThrow('exceeds 50 exercises');
   });

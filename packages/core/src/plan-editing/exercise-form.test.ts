@@ -26,7 +26,9 @@ describe('exercise form rules', () => {
   });
 
   it('clears the grip of the unused hand', () => {
-    expect(parseForm({ handMode: 'left', rightGripId: createTestId() }).data?.rightGripId).toBeNull();
+    expect(
+      parseForm({ handMode: 'left', rightGripId: createTestId() }).data?.rightGripId,
+    ).toBeNull();
   });
 
   it('ignores the hidden load fields of a feet-down hang', () => {

@@ -30,7 +30,12 @@ describe('session edits', () => {
   });
 
   it('inserts a duplicate after its original', () => {
-    expect(listTitles(duplicateSession(plan, first.id, createTestId))).toEqual(['A', 'A', 'B', 'C']);
+    expect(listTitles(duplicateSession(plan, first.id, createTestId))).toEqual([
+      'A',
+      'A',
+      'B',
+      'C',
+    ]);
   });
 
   it('moves a session within its week', () => {

@@ -116,7 +116,11 @@ export function fillSession(
  * A session that was added and removed between two saves cannot have a workout, and is dropped.
  */
 export function archiveRemovedSessions(plan: PlanDraft, storedPlan: PlanDraft): PlanDraft {
-  const candidates = [...plan.archivedSessions, ...storedPlan.archivedSessions, ...storedPlan.sessions];
+  const candidates = [
+    ...plan.archivedSessions,
+    ...storedPlan.archivedSessions,
+    ...storedPlan.sessions,
+  ];
   const sessionsById = new Map(candidates.map((session) => [session.id, session]));
   for (const { id } of plan.sessions) sessionsById.delete(id);
   return { ...plan, archivedSessions: [...sessionsById.values()] };

@@ -30,7 +30,8 @@ function estimateLoadKg(exercise: Exercise): number {
 
 /** Returns one bar per rep; a long session gets one per set, and a very long one per exercise. */
 export function buildIntervalProfile(exercises: readonly Exercise[]): ProfileBar[] {
-  const hasRepBars = exercises.reduce((sum, { sets, reps }) => sum + sets * reps, 0) <= MAX_BAR_COUNT;
+  const hasRepBars =
+    exercises.reduce((sum, { sets, reps }) => sum + sets * reps, 0) <= MAX_BAR_COUNT;
   const hasSetBars = exercises.reduce((sum, { sets }) => sum + sets, 0) <= MAX_BAR_COUNT;
   const maxLoadKg = Math.max(1, ...exercises.map(estimateLoadKg));
 
