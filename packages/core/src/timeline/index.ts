@@ -1,1 +1,2 @@
 export * from './build-timeline';
+export * from './reps';
