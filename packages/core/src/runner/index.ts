@@ -1,1 +1,10 @@
-export {};
+export * from './advance-runner';
+export * from './create-workout-draft';
+export { getHangHand, getMovementCommand, listHeldGrips } from './cue-text';
+export * from './cues';
+export * from './hard-session';
+export * from './max-test';
+export * from './runner-checkpoint';
+export * from './runner-commands';
+export * from './runner-session';
+export * from './runner-state';
