@@ -6,7 +6,7 @@ const coordinateMmSchema = z.number().min(0).max(2_000);
 
 export const catalogGripSchema = z.strictObject({
   ...gripSchema.pick({ id: true, number: true, side: true, type: true }).shape,
-  shape: z.enum(['slot', 'round', 'ledge', 'surface']),
+  shape: z.enum(['slot', 'round', 'ledge', 'surface', 'dome']),
   centerXMm: coordinateMmSchema,
   centerYMm: coordinateMmSchema,
   widthMm: lengthMmSchema,
