@@ -1,1 +1,3 @@
-export {};
+export * from './share-code';
+export * from './share-contract';
+export * from './share-snapshot';
