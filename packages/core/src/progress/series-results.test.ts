@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { buildExercise, buildWorkoutExercise } from '../../test/builders';
 import { listNewRecords, listSeriesResults } from './series-results';
+import { parseSeriesKey } from './strength-series';
 
 function logExercise(overrides = {}) {
   return buildWorkoutExercise(buildExercise(overrides));
@@ -14,7 +15,7 @@ function listResults(...exercises) {
 describe('listSeriesResults', () => {
   it('returns the heaviest set of a series', () => {
     const results = listResults(logExercise({ addedKg: -20 }), logExercise({ addedKg: -15 }));
-    expect(results).toMatchObject([{ addedKg: -15, totalLoadKg: 55 }]);
+    expect(results).toMatchObject([{ set: { addedKg: -15 }, totalLoadKg: 55 }]);
   });
 
   it('ignores a set in which no rep was held', () => {
@@ -62,6 +63,13 @@ describe('listSeriesResults', () => {
     exercise.sets[0].hand = 'left';
     exercise.sets[1].hand = 'right';
     expect(listResults(exercise).map(({ series }) => series.hand)).toEqual(['left', 'right']);
+  });
+});
+
+describe('parseSeriesKey', () => {
+  it('returns the series of a result', () => {
+    const [result] = listResults(logExercise({ movement: 'other', movementName: 'Shrug, "slow"' }));
+    expect(parseSeriesKey(result.seriesKey)).toEqual(result.series);
   });
 });
 

@@ -8,7 +8,7 @@ export const LOAD_TOLERANCE_KG = 0.001;
 export interface SeriesResult {
   seriesKey: string;
   series: StrengthSeries;
-  addedKg: number;
+  set: WorkoutSet;
   /** Null when the load is not comparable: feet down, held to failure, or no body weight. */
   totalLoadKg: number | null;
 }
@@ -30,14 +30,15 @@ export function listSeriesResults({
   const resultsByKey = new Map<string, SeriesResult>();
   for (const { exercise, sets, ...grips } of exercises) {
     if (exercise.isWarmUp) continue;
-    for (const { hand, addedKg } of sets.filter(wasHeld)) {
+    for (const set of sets.filter(wasHeld)) {
+      const { hand, addedKg } = set;
       const series = createStrengthSeries(exercise, grips, hand);
       const seriesKey = formatSeriesKey(series);
-      if (addedKg <= (resultsByKey.get(seriesKey)?.addedKg ?? -Infinity)) continue;
+      if (addedKg <= (resultsByKey.get(seriesKey)?.set.addedKg ?? -Infinity)) continue;
       const totalLoadKg = exercise.isToFailure
         ? null
         : calculateTotalLoadKg({ exercise, addedKg, bodyWeightKg });
-      resultsByKey.set(seriesKey, { seriesKey, series, addedKg, totalLoadKg });
+      resultsByKey.set(seriesKey, { seriesKey, series, set, totalLoadKg });
     }
   }
   return [...resultsByKey.values()];

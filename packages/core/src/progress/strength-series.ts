@@ -1,3 +1,4 @@
+import type { GripType } from '../boards';
 import type { Exercise, ExerciseKind, GripPosition, Hand, Movement } from '../plans';
 import type { ExerciseGrips, GripSnapshot } from '../workouts';
 
@@ -22,6 +23,22 @@ export interface StrengthSeries {
   isFeetDown: boolean;
   hand: Hand;
 }
+
+type SeriesKeyFields = [
+  grips: [
+    type: GripType,
+    depthMm: number | null,
+    fingerCount: number | null,
+    number: number | null,
+  ][],
+  gripPosition: GripPosition | null,
+  movement: Movement,
+  movementName: string | null,
+  kind: ExerciseKind,
+  hangSec: number | null,
+  isFeetDown: boolean,
+  hand: Hand,
+];
 
 /** Returns the grips that carry a rep with `hand`. */
 export function listLoadedGrips(
@@ -67,7 +84,7 @@ export function createStrengthSeries(
 
 /** Returns the string under which the results of `series` are indexed. */
 export function formatSeriesKey(series: StrengthSeries): string {
-  return JSON.stringify([
+  const fields: SeriesKeyFields = [
     series.grips.map((grip) => [grip.type, grip.depthMm, grip.fingerCount, grip.number]),
     series.gripPosition,
     series.movement,
@@ -76,5 +93,19 @@ export function formatSeriesKey(series: StrengthSeries): string {
     series.hangSec,
     series.isFeetDown,
     series.hand,
-  ]);
+  ];
+  return JSON.stringify(fields);
+}
+
+/** Reverses `formatSeriesKey`. */
+export function parseSeriesKey(seriesKey: string): StrengthSeries {
+  const [gripFields, gripPosition, movement, movementName, kind, hangSec, isFeetDown, hand] =
+    JSON.parse(seriesKey) as SeriesKeyFields;
+  const grips = gripFields.map(([type, depthMm, fingerCount, number]) => ({
+    type,
+    depthMm,
+    fingerCount,
+    number,
+  }));
+  return { grips, gripPosition, movement, movementName, kind, hangSec, isFeetDown, hand };
 }

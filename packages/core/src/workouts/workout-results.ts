@@ -1,4 +1,5 @@
 import type { Exercise, Hand } from '../plans';
+import { getRepHand } from '../timeline';
 import type { WorkoutDraft, WorkoutExercise, WorkoutSet } from './workout';
 
 export interface SetTotals {
@@ -29,19 +30,19 @@ export function calculateWorkoutTotals(exercises: readonly WorkoutExercise[]): S
   return calculateSetTotals(exercises.flatMap((exercise) => exercise.sets));
 }
 
-function listRepCountsByHand({ handMode = 'both', reps }: Exercise): [Hand, number][] {
-  if (handMode !== 'alternating') return [[handMode, reps]];
-  const repCounts: [Hand, number][] = [
-    ['left', Math.ceil(reps / 2)],
-    ['right', Math.floor(reps / 2)],
-  ];
-  return repCounts.filter(([, repCount]) => repCount > 0);
+function listRepCountsByHand(exercise: Exercise, setIndex: number): [Hand, number][] {
+  const repCountsByHand = new Map<Hand, number>();
+  for (let repIndex = 0; repIndex < exercise.reps; repIndex++) {
+    const hand = getRepHand(exercise, setIndex, repIndex);
+    repCountsByHand.set(hand, (repCountsByHand.get(hand) ?? 0) + 1);
+  }
+  return [...repCountsByHand];
 }
 
 /** Returns the sets of `exercise` with every rep done at the planned load. */
 export function createPlannedSets(exercise: Exercise): WorkoutSet[] {
   return Array.from({ length: exercise.sets }, (_, setIndex) =>
-    listRepCountsByHand(exercise).map(([hand, repCount]) => ({
+    listRepCountsByHand(exercise, setIndex).map(([hand, repCount]) => ({
       setIndex,
       hand,
       repsPlanned: repCount,
