@@ -1,1 +1,2 @@
-export {};
+export * from './build-reminder-requests';
+export * from './reminder';
