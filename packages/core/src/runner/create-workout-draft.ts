@@ -1,6 +1,6 @@
 import type { Hand } from '../plans';
 import { getRepHand } from '../timeline';
-import type { WorkoutDraft, WorkoutSet } from '../workouts';
+import { calculateWorkoutTotals, type WorkoutDraft, type WorkoutSet } from '../workouts';
 import {
   getRunnerExercise,
   isMaxTestAttempt,
@@ -17,7 +17,7 @@ export function createWorkoutDraft(session: RunnerSession, state: RunnerState): 
       createWorkoutSets(session, state, indices),
     ),
   }));
-  const sets = exercises.flatMap((exercise) => exercise.sets);
+  const { repsDone, repsPlanned } = calculateWorkoutTotals(exercises);
   return {
     id: session.id,
     planId: session.planId,
@@ -29,8 +29,8 @@ export function createWorkoutDraft(session: RunnerSession, state: RunnerState): 
     date: session.date,
     isDeload: session.isDeload,
     durationSec: Math.round(state.activeMs / 1000),
-    repsDone: sets.reduce((sum, set) => sum + set.repsDone, 0),
-    repsPlanned: sets.reduce((sum, set) => sum + set.repsPlanned, 0),
+    repsDone,
+    repsPlanned,
     effort: null,
     note: '',
     bodyWeightKg: null,

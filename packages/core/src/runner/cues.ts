@@ -3,10 +3,14 @@ import { isCountedMovement } from '../timeline';
 import { MAX_PHASE_CUE_LATENESS_MS } from './advance-runner';
 import { formatChangeAnnouncement, formatHangCue, formatRestCue } from './cue-text';
 import { getRunnerExercise, type RunnerProgram } from './runner-session';
-import { isAwaitingOutcome, isOpenEndedPhase, type RunnerState } from './runner-state';
+import {
+  getPhaseRemainingMs,
+  isAwaitingOutcome,
+  isOpenEndedPhase,
+  type RunnerState,
+} from './runner-state';
 
-export const BEEP_NAMES = ['tick', 'hang', 'rest', 'setDone', 'warning', 'finish'] as const;
-export type BeepName = (typeof BEEP_NAMES)[number];
+export type BeepName = 'tick' | 'hang' | 'rest' | 'setDone' | 'warning' | 'finish';
 
 export interface Cue {
   /** A `phase` cue marks a boundary. A `count` is only worth hearing on time. */
@@ -51,6 +55,18 @@ export function findDueCue(
       : findRestCue(program, state, elapsedSec, weightUnit);
   const latenessMs = state.phaseElapsedMs - elapsedSec * 1000;
   return cue?.type === 'count' && latenessMs > MAX_COUNT_LATENESS_MS ? undefined : cue;
+}
+
+/** Returns the time until the end of the current long rest, or of one after the current hang. */
+export function findLongRestEndDelayMs(
+  { session, timeline }: RunnerProgram,
+  state: RunnerState,
+): number | undefined {
+  if (state.status !== 'running' || isOpenEndedPhase(session, state.phase)) return undefined;
+  const isHang = state.phase.type === 'hang';
+  const rest = isHang ? timeline[state.nextPhaseIndex] : state.phase;
+  if (!rest || rest.type === 'hang' || rest.durationMs < LONG_REST_MS) return undefined;
+  return getPhaseRemainingMs(state) + (isHang ? rest.durationMs : 0);
 }
 
 function createPhaseCue({ session, timeline }: RunnerProgram, state: RunnerState): Cue {
