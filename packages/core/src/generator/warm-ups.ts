@@ -50,3 +50,22 @@ export function buildRampedWarmUp({ targetGrip, gripPosition }: WorkingGrip): Ex
   };
   return [...BASIC_WARM_UP, ramp];
 }
+
+/** Returns a warm-up without hangs, for a session of lifts. */
+export function buildLiftWarmUp({ targetGrip, gripPosition }: WorkingGrip): ExerciseDraft[] {
+  return [
+    {
+      ...WARM_UP_FIELDS,
+      targetGrip,
+      gripPosition,
+      movement: 'lift',
+      handMode: 'alternating',
+      hangSec: 7,
+      restSec: 10,
+      reps: 4,
+      sets: 4,
+      setRestSec: 75,
+      note: 'Get your pulse up first. Then lift about 40, 60, 75 and 90 % of the load to come, one step in each set.',
+    },
+  ];
+}
