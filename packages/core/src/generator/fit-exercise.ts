@@ -1,6 +1,6 @@
 import type { TargetGrip } from '../plans';
 import type { ExerciseDraft } from './drafts';
-import { type GripOption, LARGE_EDGE_DEPTH_MM } from './grip-options';
+import { DEPTH_TOLERANCE_MM, type GripOption, LARGE_EDGE_DEPTH_MM } from './grip-options';
 
 /** A change that makes an exercise safe or possible on its new grip. */
 export type ExerciseAdjustment = 'loadCleared' | 'feetDown' | 'noHang' | 'offBoard';
@@ -33,6 +33,10 @@ function replaceDesignedNote(exercise: ExerciseDraft, note: string): string {
   return exercise.targetGrip || exercise.note === '' ? note : exercise.note;
 }
 
+function isTwoHanded(exercise: ExerciseDraft): boolean {
+  return (exercise.handMode ?? 'both') === 'both';
+}
+
 function isTooSmallForBodyWeight({ source, option, isBeginner }: FitInput): boolean {
   if (option.type === 'jug' || option.depthMm === null) return false;
   if (option.depthMm >= LARGE_EDGE_DEPTH_MM) return false;
@@ -40,18 +44,23 @@ function isTooSmallForBodyWeight({ source, option, isBeginner }: FitInput): bool
   return isBeginner && (source.depthMm === null || option.depthMm < source.depthMm);
 }
 
+function isTooSmallForOneArm({ exercise, source, option }: FitInput): boolean {
+  if (exercise.isFeetDown || source.depthMm === null || option.depthMm === null) return false;
+  return option.depthMm < source.depthMm - DEPTH_TOLERANCE_MM;
+}
+
 function convertToNoHang({ isFeetDown, ...exercise }: ExerciseDraft): ExerciseDraft {
   const isLight = isFeetDown === true || exercise.isWarmUp === true;
-  // `reps` counts both hands, so a single rep becomes one for each.
-  const timing = exercise.reps === 1 ? { reps: 2, restSec: HAND_CHANGE_SEC } : {};
-  return {
+  const noHang: ExerciseDraft = {
     ...exercise,
-    ...timing,
     movement: 'lift',
-    handMode: 'alternating',
     addedKg: Math.max(exercise.addedKg, 0),
     note: replaceDesignedNote(exercise, isLight ? LIGHT_NO_HANG_NOTE : WORKING_NO_HANG_NOTE),
   };
+  if (!isTwoHanded(exercise)) return noHang;
+  // `reps` counts both hands, so a single rep becomes one for each.
+  const timing = exercise.reps === 1 ? { reps: 2, restSec: HAND_CHANGE_SEC } : {};
+  return { ...noHang, ...timing, handMode: 'alternating' };
 }
 
 function convertToFeetDown(exercise: ExerciseDraft): ExerciseDraft {
@@ -74,15 +83,15 @@ export function fitExerciseToGrip(input: FitInput): FittedExercise {
   const movement = exercise.movement ?? 'hang';
   if (movement === 'lift') return { exercise, adjustments: [] };
 
-  const isTwoHanded = (exercise.handMode ?? 'both') === 'both';
-  const lacksSecondHand =
-    isTwoHanded && option.isOneHanded && exercise.leftGripId === exercise.rightGripId;
+  const isUnfitForHanging = isTwoHanded(exercise)
+    ? option.isOneHanded && exercise.leftGripId === exercise.rightGripId
+    : isTooSmallForOneArm(input);
   const isTooSmall = !exercise.isFeetDown && isTooSmallForBodyWeight(input);
 
-  if (movement !== 'hang' && (lacksSecondHand || isTooSmall)) {
+  if (movement !== 'hang' && (isUnfitForHanging || isTooSmall)) {
     return { exercise: moveOffBoard(exercise), adjustments: ['offBoard'] };
   }
-  if (lacksSecondHand) return { exercise: convertToNoHang(exercise), adjustments: ['noHang'] };
+  if (isUnfitForHanging) return { exercise: convertToNoHang(exercise), adjustments: ['noHang'] };
   if (isTooSmall) return { exercise: convertToFeetDown(exercise), adjustments: ['feetDown'] };
   return { exercise, adjustments: [] };
 }

@@ -15,6 +15,9 @@ export interface GripOption extends GripShape, GripPair {
 /** Beginners hang with their feet off the floor only from edges of this depth or deeper. */
 export const LARGE_EDGE_DEPTH_MM = 30;
 
+/** Published depths of one edge differ by this much, so it does not count as a smaller edge. */
+export const DEPTH_TOLERANCE_MM = 2;
+
 export function createGripOption(grips: readonly GripProfile[], grip: GripProfile): GripOption {
   const pair = findGripPair(grips, grip.id);
   return {

@@ -19,6 +19,8 @@ export interface GripSubstitution {
   source: GripSource;
   /** Undefined when the user has to choose the grip. */
   option: GripOption | undefined;
+  /** The option is smaller than the source, takes fewer fingers, or has an unknown depth. */
+  isHarder: boolean;
   adjustments: ExerciseAdjustment[];
 }
 

@@ -2,6 +2,5 @@ export * from './drafts';
 export type { ExerciseAdjustment } from './fit-exercise';
 export * from './generate-plan';
 export * from './generate-sessions';
-export { countAvailableFingers, type GripOption } from './grip-options';
 export type { GripSource, GripSubstitution } from './grip-substitution';
 export * from './map-plan-to-board';

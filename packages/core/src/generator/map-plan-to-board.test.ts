@@ -104,6 +104,11 @@ describe('mapPlanToBoard', () => {
     expect(exercise).toMatchObject({ movement: 'lift', handMode: 'alternating', reps: 2 });
   });
 
+  it('turns a one-arm hang into a no-hang on a much smaller edge', () => {
+    const { exercise } = mapExercise({ to: buildEdges(15), exercise: { handMode: 'left' } });
+    expect(exercise).toMatchObject({ movement: 'lift', handMode: 'left' });
+  });
+
   it('keeps a note that the user wrote', () => {
     const to = [buildGrip({ handCount: 1 })];
     expect(mapExercise({ to, exercise: { note: 'Slowly' } }).exercise.note).toBe('Slowly');

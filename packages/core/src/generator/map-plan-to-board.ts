@@ -66,25 +66,26 @@ function createExerciseMapper(context: MappingContext): ExerciseMapper {
       : selectSubstituteGrip(options, source);
   }
 
+  function createSubstitution(source: GripSource): GripSubstitution {
+    const option = selectOption(source);
+    // Without an option, the load of a real grip may end up on any grip that the user picks later.
+    const isHarder = option ? isHarderGrip(source, option) : source.origin === 'board';
+    return { source, option, isHarder, adjustments: [] };
+  }
+
   function findSubstitution(
     exercise: Exercise,
     gripId: string | null,
   ): GripSubstitution | undefined {
     const source = findGripSource(exercise, gripId, fromGrips);
     if (!source) return undefined;
-    const substitution = substitutionsByKey.get(source.key) ?? {
-      source,
-      option: selectOption(source),
-      adjustments: [],
-    };
+    const substitution = substitutionsByKey.get(source.key) ?? createSubstitution(source);
     substitutionsByKey.set(source.key, substitution);
     return substitution;
   }
 
   function applySubstitution(exercise: Exercise, substitution: GripSubstitution): Exercise {
-    const { source, option } = substitution;
-    // Without an option, the load of a real grip may end up on any grip that the user picks later.
-    const isHarder = option ? isHarderGrip(source, option) : source.origin === 'board';
+    const { source, option, isHarder } = substitution;
     const isLoadCleared = isHarder && exercise.addedKg > 0;
     const unloadedExercise = isLoadCleared ? { ...exercise, addedKg: 0 } : exercise;
     const fitted = option

@@ -2,6 +2,7 @@ import type { TargetGrip } from '../plans';
 import {
   countAvailableFingers,
   countRequiredFingers,
+  DEPTH_TOLERANCE_MM,
   type GripOption,
   type GripShape,
   isEdgeOrPocket,
@@ -10,8 +11,6 @@ import {
 
 type MeasuredOption = GripOption & { depthMm: number };
 
-/** Published depths of one edge differ by this much, so it does not count as a smaller edge. */
-const DEPTH_TOLERANCE_MM = 2;
 const STANDARD_EDGE_DEPTH_MM = 20;
 
 /** The easiest grip of a board: a jug, or else its deepest edge. */
