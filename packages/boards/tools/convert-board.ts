@@ -2,9 +2,11 @@ import { createDeterministicId } from '@hangboard/core';
 
 import type { BuiltInBoardSummary, BuiltInGrip } from '../src/built-in-board';
 import type { CatalogBoard } from './catalog-schema';
+import { createGripGeometry, type SideKind } from './grip-geometry';
 import { calculateImageLayout } from './image-layout';
 
 const TWO_HAND_MIN_WIDTH_MM = 160;
+const JOINED_RADIUS_MM = 4;
 
 function roundFraction(value: number): number {
   return Number(value.toFixed(4));
@@ -31,7 +33,14 @@ export function convertToGrips(board: CatalogBoard): BuiltInGrip[] {
   const convertLength = (lengthMm: number): number => roundFraction((lengthMm * pxPerMm) / widthPx);
 
   return board.grips.map((grip) => {
-    const radius = convertLength(Math.min(grip.widthMm, grip.heightMm) / 2);
+    const { cornerRadiusMm, sides } = createGripGeometry(board, grip);
+    const isStacked = sides.top === 'joined' || sides.bottom === 'joined';
+    const convertRadius = (side: SideKind): number =>
+      convertLength(
+        isStacked || side === 'joined'
+          ? Math.min(JOINED_RADIUS_MM, cornerRadiusMm)
+          : cornerRadiusMm,
+      );
     return {
       id: grip.id,
       number: grip.number,
@@ -46,8 +55,8 @@ export function convertToGrips(board: CatalogBoard): BuiltInGrip[] {
       outline: {
         width: convertLength(grip.widthMm),
         height: convertLength(grip.heightMm),
-        leftRadius: radius,
-        rightRadius: radius,
+        leftRadius: convertRadius(sides.left),
+        rightRadius: convertRadius(sides.right),
         rotationDeg: grip.rotationDeg ?? 0,
       },
     };

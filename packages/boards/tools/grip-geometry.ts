@@ -1,7 +1,7 @@
 import type { CatalogFile, CatalogGrip } from './catalog-schema';
 import { calculateLength, type Point, rotatePoint } from './math';
 
-const JOIN_TOLERANCE_MM = 1.5;
+const JOIN_TOLERANCE_MM = { slot: 1.5, ledge: 1.5, surface: 7 };
 const OPEN_TOLERANCE_MM = { ledge: 9, surface: 20 };
 const MAX_SLOT_RADIUS_MM = 14;
 const STEP_RADIUS_MM = 6;
@@ -55,12 +55,13 @@ function classifySide(board: CatalogFile, grip: CatalogGrip, [dirX, dirY]: Point
     ]);
 
   const canJoin = grip.shape === 'slot' || dirY === 0;
+  const joinProbePoint = getProbePoint(JOIN_TOLERANCE_MM[grip.shape]);
   const isTouching = board.grips.some(
     (other) =>
       other !== grip &&
       other.shape === grip.shape &&
       Math.abs((other.rotationDeg ?? 0) - (grip.rotationDeg ?? 0)) <= 15 &&
-      containsPoint(other, getProbePoint(JOIN_TOLERANCE_MM)),
+      containsPoint(other, joinProbePoint),
   );
   if (canJoin && isTouching) return 'joined';
   // The bottom side is the one that the fingers hold.

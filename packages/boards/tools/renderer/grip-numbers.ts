@@ -17,7 +17,7 @@ const DIGIT_HEIGHT_PER_FONT_SIZE = 0.7;
 
 /** The space in points that a phone gives the image, and the digit heights that it gets there. */
 const VIEWPORT_PT = { width: 330, height: 170 };
-const DIGIT_HEIGHT_PT = { min: 7.4, max: 12 };
+const DIGIT_HEIGHT_PT = { min: 7.4, max: 11 };
 const LIGHT_STYLE = { fill: '#fffaf0', halo: '#1c120a' };
 const DARK_STYLE = { fill: '#2a1b0e', halo: '#fff6e6' };
 
@@ -40,7 +40,7 @@ function calculateDigitHeightPx(board: CatalogFile, layout: ImageLayout): number
     .sort((a, b) => a - b);
   const medianSizeMm = sizesMm[Math.floor(sizesMm.length / 2)] ?? 0;
   return clamp(
-    0.6 * medianSizeMm * layout.pxPerMm,
+    0.56 * medianSizeMm * layout.pxPerMm,
     DIGIT_HEIGHT_PT.min * pxPerPt,
     DIGIT_HEIGHT_PT.max * pxPerPt,
   );
@@ -65,19 +65,22 @@ export function layOutNumbers(board: CatalogFile, layout: ImageLayout): NumberLa
   const height = calculateDigitHeightPx(board, layout);
   const labels = board.grips.map((grip) => {
     const text = String(grip.number);
+    const isInCavity = grip.shape !== 'surface' && grip.shape !== 'dome';
+    // The dark floor of a cavity appears above its centre.
+    const offsetYMm = isInCavity ? -0.06 * grip.heightMm : 0;
     const { x1, x2 } = font
       .getPath(text, 0, 0, height / DIGIT_HEIGHT_PER_FONT_SIZE)
       .getBoundingBox();
     return {
       text,
-      isInCavity: grip.shape !== 'surface' && grip.shape !== 'dome',
+      isInCavity,
       centerX: convertToPx(layout, grip.centerXMm),
-      centerY: convertToPx(layout, grip.centerYMm),
+      centerY: convertToPx(layout, grip.centerYMm + offsetYMm),
       width: x2 - x1,
       height,
     };
   });
-  const minCenterY = layout.marginPx + 0.6 * height;
+  const minCenterY = layout.marginPx + 0.66 * height;
   for (let iteration = 0; iteration < 20; iteration += 1) {
     labels.forEach((label, index) => {
       label.centerY = clamp(label.centerY, minCenterY, layout.heightPx - minCenterY);
@@ -108,14 +111,14 @@ export function createNumbersSvg(
 ): string {
   const elements = layOutNumbers(board, layout).map((label) => {
     const isOnLightSurface =
-      measureBrightness(label, layout, pixels) > (label.isInCavity ? 165 : 135);
+      measureBrightness(label, layout, pixels) > (label.isInCavity ? 178 : 135);
     const { fill, halo } = isOnLightSurface ? DARK_STYLE : LIGHT_STYLE;
     const path = font.getPath(label.text, 0, 0, label.height / DIGIT_HEIGHT_PER_FONT_SIZE);
     const x = label.centerX - label.width / 2 - path.getBoundingBox().x1;
     const y = label.centerY + label.height / 2;
     const pathData = path.toPathData({ decimalPlaces: 2, flipY: false });
     return `<g transform="translate(${x} ${y})">
-      <path d="${pathData}" stroke="${halo}" stroke-width="${0.2 * label.height}" stroke-linejoin="round" opacity="0.5" filter="url(#blur)"/>
+      <path d="${pathData}" stroke="${halo}" stroke-width="${0.2 * label.height}" stroke-linejoin="round" opacity="0.62" filter="url(#blur)"/>
       <path d="${pathData}" fill="${fill}"/>
     </g>`;
   });

@@ -1,25 +1,45 @@
-import type { CatalogFile } from '../catalog-schema';
+import type { CatalogFile, CatalogGrip } from '../catalog-schema';
 import { createGripGeometry, type GripGeometry, type SideKind } from '../grip-geometry';
 import type { ImageLayout } from '../image-layout';
-import { calculateLength, calculateRoundoverDrop, rotatePoint, smoothstep } from '../math';
+import {
+  calculateLength,
+  calculateRoundoverDrop,
+  type Point,
+  rotatePoint,
+  smoothstep,
+} from '../math';
 import { calculateBodyDistances } from './body';
 import { blurField, createField, forEachPixel, getValue } from './field';
-import { createCavityProfile, createSurfaceProfile } from './grip-profiles';
+import {
+  createBarProfile,
+  createCavityProfile,
+  createSloperProfile,
+  type GripProfile,
+} from './grip-profiles';
 
-/** How far a grip's profile continues past a side before it fades out, and over what length. */
-const SIDE_FADES_MM: Record<SideKind, { start: number; end: number }> = {
+/** The distances past a side between which a grip's profile fades out. */
+type SideFadesMm = Record<SideKind, { start: number; end: number }>;
+
+const CAVITY_FADES_MM: SideFadesMm = {
   joined: { start: 0.6, end: 2.6 },
   closed: { start: 4, end: 6 },
-  open: { start: 24, end: 44 },
+  open: { start: 14, end: 24 },
 };
+const SURFACE_FADES_MM: SideFadesMm = {
+  ...CAVITY_FADES_MM,
+  joined: { start: 2.5, end: 6 },
+  open: { start: 26, end: 46 },
+};
+/** A ledge is open above, so it receives more light than a slot of the same depth. */
+const LEDGE_ENCLOSURE = 0.45;
 const CAMERA_ELEVATION = 0.24;
 const CAMERA_DISTANCE_IN_BOARD_WIDTHS = 3.2;
 
 export interface HeightMap {
   /** In mm. The board's face is at 0, and the camera looks from positive heights. */
   heights: Float32Array;
-  /** The depth of slots, pockets and ledges below the surrounding surface, in mm. */
-  cavityDepths: Float32Array;
+  /** The depth in mm within a cavity, which attenuates the light. */
+  enclosedDepths: Float32Array;
   /** Signed distance to the silhouette in mm. Positive inside. */
   bodyDistances: Float32Array;
 }
@@ -34,7 +54,8 @@ function forEachGripPixel(
 ): void {
   const { grip, halfWidthMm, halfHeightMm, sides } = geometry;
   const [cos, sin] = rotatePoint([1, 0], grip.rotationDeg ?? 0);
-  const marginMm = Math.max(...Object.values(sides).map((side) => SIDE_FADES_MM[side].end));
+  const fades = grip.shape === 'surface' ? SURFACE_FADES_MM : CAVITY_FADES_MM;
+  const marginMm = Math.max(...Object.values(sides).map((side) => fades[side].end));
   const extentX =
     Math.abs(cos) * (halfWidthMm + marginMm) + Math.abs(sin) * (halfHeightMm + marginMm);
   const extentY =
@@ -48,8 +69,8 @@ function forEachGripPixel(
   const visitPixel = (index: number, x: number, y: number): void => {
     const u = (x - grip.centerXMm) * cos + (y - grip.centerYMm) * sin;
     const v = (y - grip.centerYMm) * cos - (x - grip.centerXMm) * sin;
-    const fadeU = SIDE_FADES_MM[u < 0 ? sides.left : sides.right];
-    const fadeV = SIDE_FADES_MM[v < 0 ? sides.top : sides.bottom];
+    const fadeU = fades[u < 0 ? sides.left : sides.right];
+    const fadeV = fades[v < 0 ? sides.top : sides.bottom];
     const weight =
       smoothstep(fadeU.end, fadeU.start, Math.abs(u) - halfWidthMm) *
       smoothstep(fadeV.end, fadeV.start, Math.abs(v) - halfHeightMm);
@@ -58,47 +79,36 @@ function forEachGripPixel(
   forEachPixel(layout, visitPixel, bounds);
 }
 
-/** Overlapping grips are averaged, so that touching slots form one cavity with a step. */
-function blendGripDepths(
+/** Where profiles overlap the deepest wins, so touching slots form one cavity with a step. */
+function combineProfiles(
   layout: ImageLayout,
   geometries: GripGeometry[],
-  bodyDistances: Float32Array,
+  createProfile: (geometry: GripGeometry) => GripProfile,
 ): Float32Array {
-  const depthSums = createField(layout);
-  const weightSums = createField(layout);
+  const field = createField(layout);
   for (const geometry of geometries) {
-    const calculateDepth = createSurfaceProfile(geometry);
+    const profile = createProfile(geometry);
     forEachGripPixel(layout, geometry, (index, u, v, weight) => {
-      const depthMm = calculateDepth(u, v, getValue(bodyDistances, index));
-      depthSums[index] = getValue(depthSums, index) + weight * depthMm;
-      weightSums[index] = getValue(weightSums, index) + weight * Math.min(1, Math.abs(depthMm));
+      field[index] = Math.max(getValue(field, index), weight * profile(u, v));
     });
   }
-  return depthSums.map((depthSum, index) => depthSum / Math.max(1, getValue(weightSums, index)));
+  return field;
 }
 
-/** The deepest cavity wins, so that touching slots form one cavity with a step. */
-function calculateCavityDepths(
-  board: CatalogFile,
-  layout: ImageLayout,
-  geometries: GripGeometry[],
-): Float32Array {
-  const depths = createField(layout);
-  for (const geometry of geometries) {
-    const { centerXMm, rotationDeg = 0 } = geometry.grip;
-    const sidewaysParallax = (0.5 - centerXMm / board.widthMm) / CAMERA_DISTANCE_IN_BOARD_WIDTHS;
-    const parallax = rotatePoint([sidewaysParallax, -CAMERA_ELEVATION], -rotationDeg);
-    const calculateDepth = createCavityProfile(geometry, parallax);
-    forEachGripPixel(layout, geometry, (index, u, v, weight) => {
-      depths[index] = Math.max(getValue(depths, index), weight * calculateDepth(u, v, Infinity));
-    });
-  }
-  return depths;
+/** Returns the apparent displacement of a cavity's floor for each mm of depth, in grip coordinates. */
+function calculateParallax(board: CatalogFile, { grip }: GripGeometry): Point {
+  const sidewaysParallax = (0.5 - grip.centerXMm / board.widthMm) / CAMERA_DISTANCE_IN_BOARD_WIDTHS;
+  const elevation = grip.shape === 'ledge' ? 2 * CAMERA_ELEVATION : CAMERA_ELEVATION;
+  return rotatePoint([sidewaysParallax, -elevation], -(grip.rotationDeg ?? 0));
 }
 
 /** Adds a ball to the heights and to the silhouette. */
-function addDome(layout: ImageLayout, geometry: GripGeometry, heightMap: HeightMap): void {
-  const { heights, bodyDistances } = heightMap;
+function addDome(
+  layout: ImageLayout,
+  geometry: GripGeometry,
+  heights: Float32Array,
+  bodyDistances: Float32Array,
+): void {
   const { halfWidthMm, halfHeightMm } = geometry;
   const radiusMm = Math.min(halfWidthMm, halfHeightMm);
   forEachGripPixel(layout, geometry, (index, u, v) => {
@@ -112,25 +122,46 @@ function addDome(layout: ImageLayout, geometry: GripGeometry, heightMap: HeightM
 }
 
 export function createHeightMap(board: CatalogFile, layout: ImageLayout): HeightMap {
-  const geometries = board.grips.map((grip) => createGripGeometry(board, grip));
-  const filterByShape = (...shapes: string[]): GripGeometry[] =>
-    geometries.filter(({ grip }) => shapes.includes(grip.shape));
+  const selectGeometries = (predicate: (grip: CatalogGrip) => boolean): GripGeometry[] =>
+    board.grips.filter(predicate).map((grip) => createGripGeometry(board, grip));
+  const createProfile = (geometry: GripGeometry): GripProfile =>
+    createCavityProfile(geometry, calculateParallax(board, geometry));
+
+  const slopers = selectGeometries(({ shape, type }) => shape === 'surface' && type === 'sloper');
+  const bars = selectGeometries(({ shape, type }) => shape === 'surface' && type !== 'sloper');
+  const cavities = selectGeometries(({ shape }) => shape === 'slot' || shape === 'round');
+  const ledges = selectGeometries(({ shape }) => shape === 'ledge');
+  const domes = selectGeometries(({ shape }) => shape === 'dome');
 
   const bodyDistances = calculateBodyDistances(board, layout);
-  const surfaceDepths = blendGripDepths(layout, filterByShape('surface'), bodyDistances);
-  const cavityDepths = calculateCavityDepths(
-    board,
+  const sloperDepths = combineProfiles(layout, slopers, createSloperProfile);
+  const barHeights = blurField(
     layout,
-    filterByShape('slot', 'round', 'ledge'),
+    combineProfiles(layout, bars, createBarProfile),
+    Math.round(1.6 * layout.pxPerMm),
   );
-  const edgeRadiusMm = Math.min(board.material === 'resin' ? 13 : 8, board.widthMm / 22);
-  const heights = bodyDistances.map(
-    (distance, index) =>
-      -calculateRoundoverDrop(distance, edgeRadiusMm) - getValue(surfaceDepths, index),
-  );
+  const cavityDepths = combineProfiles(layout, cavities, createProfile);
+  const ledgeDepths = combineProfiles(layout, ledges, createProfile);
 
-  const heightMap = { heights, cavityDepths, bodyDistances };
-  for (const geometry of filterByShape('dome')) addDome(layout, geometry, heightMap);
-  const carvedHeights = heights.map((height, index) => height - getValue(cavityDepths, index));
-  return { ...heightMap, heights: blurField(layout, carvedHeights, 1) };
+  const edgeRadiusMm = Math.min(board.material === 'resin' ? 12 : 7, board.widthMm / 22);
+  const heights = bodyDistances.map((distance, index) => {
+    // A raised bar rolls over at the outline with a wider radius than the body's edge.
+    const barHeight = getValue(barHeights, index);
+    const radiusMm = edgeRadiusMm + 1.3 * barHeight;
+    return barHeight - calculateRoundoverDrop(distance, radiusMm) - getValue(sloperDepths, index);
+  });
+
+  for (const dome of domes) addDome(layout, dome, heights, bodyDistances);
+
+  const carvedHeights = heights.map(
+    (height, index) =>
+      height - Math.max(getValue(cavityDepths, index), getValue(ledgeDepths, index)),
+  );
+  return {
+    heights: blurField(layout, carvedHeights, 1),
+    enclosedDepths: cavityDepths.map((depth, index) =>
+      Math.max(depth, LEDGE_ENCLOSURE * getValue(ledgeDepths, index)),
+    ),
+    bodyDistances,
+  };
 }

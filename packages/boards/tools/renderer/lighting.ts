@@ -1,4 +1,5 @@
 import type { ImageLayout } from '../image-layout';
+import { calculateLength } from '../math';
 import { createField, getValue } from './field';
 
 /** x points right, y down and z toward the camera. */
@@ -14,31 +15,32 @@ interface AreaLight {
 }
 
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-const PENUMBRA_MM = 2.5;
+const PENUMBRA_MM = 4;
+const WALL_NORMAL_TILT = 0.3;
 /** A shadow moves at most this many columns for each row, so that it skips no narrow wall. */
 const MAX_SHADOW_SLANT = 2.5;
 
 /** A studio: a softbox above the camera, a wide fill, and a weak reflector below. */
 const LIGHTS: AreaLight[] = [
   {
-    direction: [-0.2, -0.66, 0.72],
-    radius: 0.3,
-    intensity: 0.86,
-    sampleCount: 14,
+    direction: [-0.22, -0.78, 0.6],
+    radius: 0.26,
+    intensity: 1.06,
+    sampleCount: 10,
     hasHighlight: true,
   },
   {
-    direction: [0.05, -0.05, 1],
-    radius: 0.85,
-    intensity: 0.4,
-    sampleCount: 16,
+    direction: [0.05, -0.1, 1],
+    radius: 0.8,
+    intensity: 0.33,
+    sampleCount: 10,
     hasHighlight: false,
   },
   {
     direction: [0.35, 0.75, 0.55],
-    radius: 0.2,
-    intensity: 0.07,
-    sampleCount: 2,
+    radius: 0,
+    intensity: 0.08,
+    sampleCount: 1,
     hasHighlight: false,
   },
 ];
@@ -88,10 +90,12 @@ function createSurface(layout: ImageLayout, heights: Float32Array): Surface {
     const x = ((getValue(heights, index - 1) - getValue(heights, index + 1)) * pxPerMm) / 2;
     const y =
       ((getValue(heights, index - widthPx) - getValue(heights, index + widthPx)) * pxPerMm) / 2;
-    const z = 1 / Math.sqrt(x * x + y * y + 1);
-    normalsX[index] = x * z;
-    normalsY[index] = y * z;
-    normalsZ[index] = z;
+    // A steep wall is drawn wider than it is, so its normal is tilted toward the camera to match.
+    const z = 1 + WALL_NORMAL_TILT * calculateLength(x, y) * (y < 0 ? 1 : 0.3);
+    const length = Math.sqrt(x * x + y * y + z * z);
+    normalsX[index] = x / length;
+    normalsY[index] = y / length;
+    normalsZ[index] = z / length;
   }
   return { heights, normalsX, normalsY, normalsZ };
 }

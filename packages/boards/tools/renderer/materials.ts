@@ -18,10 +18,10 @@ export interface Material {
 }
 
 // Where the catalog states no colour: beech, steamed beech, birch, poplar, ash, maple and oak.
-const WOOD_COLORS = ['#e0bb8c', '#dbae82', '#e8cfa4', '#dcc698', '#dfc092', '#ead0ab', '#d0a670'];
+const WOOD_COLORS = ['#e2bd8f', '#dcb088', '#e8cca0', '#dcc296', '#e4c08e', '#ebcfa9', '#d2a772'];
 const RESIN_COLORS = ['#b9bcbd', '#9aa1a6', '#c4bfb4', '#848b90'];
 /** Keeps a black board distinct from the dark theme's surfaces. */
-const MIN_REFLECTANCE = 0.062;
+const MIN_REFLECTANCE = 0.05;
 
 export const GAMMA = 2.2;
 
@@ -54,7 +54,7 @@ function createWoodPattern(board: CatalogBoard): Material['calculatePattern'] {
   const axisDepthMm = interpolate(95, 150, random());
   const axisTilt = interpolate(0.025, 0.055, random()) * Math.sign(random() - 0.5);
   const ringSpacingMm = interpolate(2.4, 3.6, random());
-  const ringContrast = interpolate(0.3, 0.48, random());
+  const ringContrast = interpolate(0.42, 0.62, random());
 
   return (x, y, height) => {
     const fiberY = y + 0.35 * height + 3 * noise(x / 210, y / 70);
@@ -74,9 +74,9 @@ function createWoodPattern(board: CatalogBoard): Material['calculatePattern'] {
     const broadStreak = noise(x / 420 + 7, radiusMm / 11);
     return (
       ringContrast * (latewood * ringStrength - 0.2) +
-      0.06 * fiber +
-      0.17 * rayFleck +
-      0.1 * broadStreak
+      0.085 * fiber +
+      0.26 * rayFleck +
+      0.13 * broadStreak
     );
   };
 }
@@ -85,7 +85,7 @@ function createResinPattern(board: CatalogBoard): Material['calculatePattern'] {
   const noise = createNoise2D(createSeededRandom(board.slug));
   return (x, y) => {
     const swirl = noise(x / 110 + 0.7 * noise(x / 70, y / 70), y / 60);
-    return 0.1 * noise(x * 1.1, y * 1.1) + 0.05 * swirl;
+    return 0.09 * noise(x * 0.9, y * 0.9) + 0.08 * swirl;
   };
 }
 
@@ -101,14 +101,14 @@ export function createMaterial(board: CatalogBoard): Material {
       return {
         baseColor,
         patternTint: [0.56, 0.42, 0.3],
-        gloss: 0.07,
+        gloss: 0.14,
         calculatePattern: createWoodPattern(board),
       };
     case 'resin':
       return {
         baseColor,
         patternTint: [0.4, 0.4, 0.4],
-        gloss: 0.12,
+        gloss: 0.2,
         calculatePattern: createResinPattern(board),
       };
     case 'metal':
