@@ -1,0 +1,5 @@
+import type { BeepService } from '../../src/services/beep/beep-service';
+
+export function createFakeBeepService(): BeepService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentService } from '../../src/services/document/document-service';
+
+export function createFakeDocumentService(): DocumentService {
+  return {};
+}

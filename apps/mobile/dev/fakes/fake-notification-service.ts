@@ -1,0 +1,5 @@
+import type { NotificationService } from '../../src/services/notification/notification-service';
+
+export function createFakeNotificationService(): NotificationService {
+  return {};
+}

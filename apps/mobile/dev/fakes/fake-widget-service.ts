@@ -1,0 +1,5 @@
+import type { WidgetService } from '../../src/services/widget/widget-service';
+
+export function createFakeWidgetService(): WidgetService {
+  return {};
+}

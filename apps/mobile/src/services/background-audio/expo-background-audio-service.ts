@@ -1,0 +1,5 @@
+import type { BackgroundAudioService } from './background-audio-service';
+
+export function createExpoBackgroundAudioService(): BackgroundAudioService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BeepService } from './beep-service';
+
+export function createExpoBeepService(): BeepService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentService } from './document-service';
+
+export function createExpoDocumentService(): DocumentService {
+  return {};
+}

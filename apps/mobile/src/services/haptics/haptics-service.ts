@@ -1,0 +1,5 @@
+export type HapticPattern = 'selection' | 'success' | 'hang' | 'rest';
+
+export interface HapticsService {
+  trigger: (pattern: HapticPattern) => void;
+}

@@ -1,0 +1,4 @@
+export interface NetworkService {
+  /** Reports each change of connectivity. Returns the unsubscribe function. */
+  subscribe: (listener: (isOnline: boolean) => void) => () => void;
+}

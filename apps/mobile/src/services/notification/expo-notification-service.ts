@@ -1,0 +1,5 @@
+import type { NotificationService } from './notification-service';
+
+export function createExpoNotificationService(): NotificationService {
+  return {};
+}

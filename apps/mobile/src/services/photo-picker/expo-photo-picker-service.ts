@@ -1,0 +1,5 @@
+import type { PhotoPickerService } from './photo-picker-service';
+
+export function createExpoPhotoPickerService(): PhotoPickerService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RestAlertService } from './rest-alert-service';
+
+export function createExpoRestAlertService(): RestAlertService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScreenService } from './screen-service';
+
+export function createExpoScreenService(): ScreenService {
+  return {};
+}

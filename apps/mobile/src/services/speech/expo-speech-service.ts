@@ -1,0 +1,5 @@
+import type { SpeechService } from './speech-service';
+
+export function createExpoSpeechService(): SpeechService {
+  return {};
+}

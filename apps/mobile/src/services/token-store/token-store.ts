@@ -1,0 +1,6 @@
+/** Holds the account's bearer token. */
+export interface TokenStore {
+  readToken: () => Promise<string | null>;
+  writeToken: (token: string) => Promise<void>;
+  clearToken: () => Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { WidgetService } from './widget-service';
+
+export function createNativeWidgetService(): WidgetService {
+  return {};
+}
