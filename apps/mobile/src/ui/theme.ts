@@ -1,0 +1,29 @@
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { type Colors, COLORS_BY_SCHEME, type ColorScheme } from './tokens';
+
+/** Overrides the system's colour scheme for a subtree. Null follows the system. */
+export const ColorSchemeContext = createContext<ColorScheme | null>(null);
+
+export function useActiveColorScheme(): ColorScheme {
+  const systemScheme = useColorScheme();
+  return use(ColorSchemeContext) ?? (systemScheme === 'light' ? 'light' : 'dark');
+}
+
+export function useColors(): Colors {
+  return COLORS_BY_SCHEME[useActiveColorScheme()];
+}
+
+/** Builds a style sheet for each colour scheme, and returns a hook that selects the active one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(COLORS_BY_SCHEME.light)),
+    dark: StyleSheet.create(buildStyles(COLORS_BY_SCHEME.dark)),
+  };
+  return function useStyles() {
+    return stylesByScheme[useActiveColorScheme()];
+  };
+}
