@@ -1,0 +1,1 @@
+export { createExpoBeepService as createBrowserBeepService } from '../../src/services/beep/expo-beep-service';

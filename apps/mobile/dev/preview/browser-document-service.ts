@@ -1,0 +1,1 @@
+export { createFakeDocumentService as createBrowserDocumentService } from '../fakes/fake-document-service';

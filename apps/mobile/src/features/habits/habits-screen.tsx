@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../ui/screen';
+import { TabHeader } from '../../ui/screen-header';
+
+export function HabitsScreen(): ReactNode {
+  return <Screen isTab header={<TabHeader title="Habits" />} />;
+}

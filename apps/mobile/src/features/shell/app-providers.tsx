@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { CalendarProvider } from '../../services/calendar-context';
+import { DialogProvider } from '../../ui/dialogs';
+import { ToastProvider } from '../../ui/toasts';
+import { SettingsProvider } from '../settings/settings-provider';
+import { QueryProvider } from './query-provider';
+
+export function AppProviders({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <KeyboardProvider>
+        <QueryProvider>
+          <CalendarProvider>
+            <SettingsProvider>
+              <DialogProvider>
+                <ToastProvider>{children}</ToastProvider>
+              </DialogProvider>
+            </SettingsProvider>
+          </CalendarProvider>
+        </QueryProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function TipCard(): ReactNode {
+  return null;
+}

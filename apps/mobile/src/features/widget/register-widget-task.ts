@@ -1,0 +1,3 @@
+export function registerWidgetTask(): void {
+  return undefined;
+}
