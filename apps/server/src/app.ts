@@ -1,19 +1,23 @@
 import helmet from '@fastify/helmet';
-import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
+import { accountRoutes } from './accounts/account-routes';
+import { deletionPageRoutes } from './accounts/deletion-page-routes';
 import type { Dependencies } from './dependencies';
 import { healthRoutes } from './health/health-routes';
 import { ApiError } from './http/api-error';
 import { handleError } from './http/error-handler';
 import { createLoggerOptions } from './http/logger';
+import { registerOpenApi } from './http/openapi';
+import { addRequestGuards } from './http/request-guards';
 import { legalRoutes } from './legal/legal-routes';
+import { assetRoutes } from './pages/asset-routes';
+import { photoRoutes } from './photos/photo-routes';
 import { purchaseRoutes } from './purchases/purchase-routes';
+import { appLinkRoutes } from './shares/app-link-routes';
+import { shareRoutes } from './shares/share-routes';
+import { syncRoutes } from './sync/sync-routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -36,19 +40,22 @@ export function buildApp(dependencies: Dependencies): FastifyInstance {
   });
   app.decorateRequest('accountId', null);
 
-  app.register(helmet);
-  app.register(swagger, {
-    openapi: {
-      info: { title: 'Hangboard Training Planner API', version: '1.0.0' },
-      servers: [{ url: config.PUBLIC_URL }],
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
+  // Pages link only to their own origin, so upgrading adds nothing and breaks plain HTTP on a LAN.
+  app.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  addRequestGuards(app, config);
+  registerOpenApi(app, config);
 
   app.register(healthRoutes, dependencies);
+  app.register(accountRoutes, dependencies);
+  app.register(deletionPageRoutes, dependencies);
+  app.register(syncRoutes, dependencies);
+  app.register(photoRoutes, dependencies);
+  app.register(shareRoutes, dependencies);
+  app.register(appLinkRoutes, dependencies);
   app.register(purchaseRoutes, dependencies);
   app.register(legalRoutes, dependencies);
+  app.register(assetRoutes);
   return app;
 }

@@ -15,6 +15,7 @@ const serverConfigSchema = z.object({
     .transform((url) => new URL(url).origin),
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   TRUSTED_PROXIES: z.string().optional(),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1_200),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: z

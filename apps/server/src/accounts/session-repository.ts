@@ -1,3 +1,6 @@
+import type { AccountSession } from '@hangboard/core';
+import { eq } from 'drizzle-orm';
+
 import type { Database } from '../database/database';
 import { accounts, sessions } from './account-tables';
 import { createToken, hashToken } from './tokens';
@@ -7,7 +10,7 @@ export async function createSession(
   database: Database,
   email: string,
   now: Date,
-): Promise<{ token: string; account: { id: string; email: string } }> {
+): Promise<AccountSession> {
   return database.transaction(async (transaction) => {
     const [account] = await transaction
       .insert(accounts)
@@ -21,4 +24,8 @@ export async function createSession(
       .values({ tokenHash: hashToken(token), accountId: account.id, createdAt: now });
     return { token, account };
   });
+}
+
+export async function deleteSession(database: Database, tokenHash: string): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }

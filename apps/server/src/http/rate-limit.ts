@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 
 import { getTableName } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 import {
   type RateLimiterAbstract,
   RateLimiterMemory,
@@ -22,6 +24,13 @@ export interface RateLimit {
 export interface RateLimiter {
   /** Counts one use by `key`. Throws a 429 `ApiError` above the limit. */
   consume(key: string): Promise<void>;
+}
+
+/** Returns the client's IPv4 address, or its IPv6 /64 network, of which it can use any address. */
+export function getClientKey({ ip }: FastifyRequest): string {
+  if (!ip.includes(':') || !ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
 async function consumePoint(

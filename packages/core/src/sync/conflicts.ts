@@ -38,7 +38,7 @@ export function mergeHabits(winner: Habit, loser: Habit): Habit {
     ...winner,
     updatedAt: calculateNextUpdatedAt(0, winner.updatedAt),
     schedules: [...winner.schedules, ...missingSchedules].sort((first, second) =>
-      first.startDate < second.startDate ? -1 : 1,
+      first.startDate.localeCompare(second.startDate),
     ),
   };
 }
