@@ -1,1 +1,5 @@
-export type ScreenService = object;
+export interface ScreenService {
+  setKeepAwake: (isKeptAwake: boolean) => Promise<void>;
+  /** False locks the app to portrait. */
+  setRotationAllowed: (isAllowed: boolean) => Promise<void>;
+}
