@@ -1,13 +1,18 @@
-import type { CheckIn } from '@hangboard/core';
-import { eq } from 'drizzle-orm';
+import { type CheckIn, encodeCheckInDate } from '@hangboard/core';
+import { sql } from 'drizzle-orm';
 
-import { checkIns } from './check-in-tables';
+import { checkInMonths } from './check-in-tables';
 import type { Transaction } from './database';
 
+/** Sets the bit of `checkIn`, or clears it for a tombstone. Its id fixes its habit and date. */
 export async function replaceCheckInRow({ orm }: Transaction, checkIn: CheckIn): Promise<void> {
-  await orm.delete(checkIns).where(eq(checkIns.id, checkIn.id));
-  if (checkIn.deleted) return;
+  const { month, dayMask: dayBit } = encodeCheckInDate(checkIn.date);
+  const newBit = checkIn.deleted ? 0 : dayBit;
   await orm
-    .insert(checkIns)
-    .values({ id: checkIn.id, habitId: checkIn.habitId, date: checkIn.date });
+    .insert(checkInMonths)
+    .values({ habitId: checkIn.habitId, month, dayMask: newBit })
+    .onConflictDoUpdate({
+      target: [checkInMonths.habitId, checkInMonths.month],
+      set: { dayMask: sql`(${checkInMonths.dayMask} & ~${dayBit}) | ${newBit}` },
+    });
 }

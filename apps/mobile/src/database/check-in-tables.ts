@@ -1,12 +1,12 @@
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** One row for each check-in record that is not deleted. */
-export const checkIns = sqliteTable(
-  'check_ins',
+/** The check-ins that are not deleted, as one `CheckInMonth` for each habit and month. */
+export const checkInMonths = sqliteTable(
+  'check_in_months',
   {
-    id: text('id').primaryKey(),
     habitId: text('habit_id').notNull(),
-    date: text('date').notNull(),
+    month: text('month').notNull(),
+    dayMask: integer('day_mask').notNull(),
   },
-  (table) => [index('check_ins_habit_date').on(table.habitId, table.date)],
+  (table) => [primaryKey({ columns: [table.habitId, table.month] })],
 );

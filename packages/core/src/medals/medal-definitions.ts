@@ -63,7 +63,6 @@ const MEDAL_ROWS = {
     ['comebacks3', 3, 'silver', 'Always comes back', 'Return from 3 breaks of 3 weeks'],
     ['comebacks5', 5, 'gold', 'Lifer', 'Return from 5 breaks of 3 weeks'],
   ],
-  planCount: [['firstPlan', 1, 'bronze', 'Route reader', 'Save your first plan']],
   customBoardCount: [['firstCustomBoard', 1, 'silver', 'Home wall', 'Add a board of your own']],
   sharedPlanCount: [['firstSharedPlan', 1, 'silver', 'Good beta', 'Share a plan with a friend']],
 } as const satisfies Record<string, MedalRow[]>;

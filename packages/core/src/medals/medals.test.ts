@@ -18,8 +18,8 @@ function listDueCodes(values, earnedCodes = []) {
 }
 
 describe('the evaluator', () => {
-  it('has 36 medals with distinct codes', () => {
-    expect(new Set(MEDAL_DEFINITIONS.map(({ code }) => code)).size).toBe(36);
+  it('has 35 medals with distinct codes', () => {
+    expect(new Set(MEDAL_DEFINITIONS.map(({ code }) => code)).size).toBe(35);
   });
 
   it.each([
@@ -52,7 +52,9 @@ describe('the evaluator', () => {
   });
 
   it('needs no metric whose medals are all earned', () => {
-    expect(listLockedMetrics([createEarnedMedal('firstPlan', NOW_MS)])).not.toContain('planCount');
+    expect(listLockedMetrics([createEarnedMedal('firstCustomBoard', NOW_MS)])).not.toContain(
+      'customBoardCount',
+    );
   });
 });
 

@@ -1,5 +1,9 @@
+import { Platform } from 'react-native';
+
+import { androidWidgetService } from './android-widget-service';
+import { createIosWidgetService } from './ios-widget-service';
 import type { WidgetService } from './widget-service';
 
 export function createNativeWidgetService(): WidgetService {
-  return {};
+  return Platform.OS === 'ios' ? createIosWidgetService() : androidWidgetService;
 }
