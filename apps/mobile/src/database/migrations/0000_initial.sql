@@ -1,10 +1,10 @@
-CREATE TABLE `check_ins` (
-	`id` text PRIMARY KEY NOT NULL,
+CREATE TABLE `check_in_months` (
 	`habit_id` text NOT NULL,
-	`date` text NOT NULL
+	`month` text NOT NULL,
+	`day_mask` integer NOT NULL,
+	PRIMARY KEY(`habit_id`, `month`)
 );
 --> statement-breakpoint
-CREATE INDEX `check_ins_habit_date` ON `check_ins` (`habit_id`,`date`);--> statement-breakpoint
 CREATE TABLE `local_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
