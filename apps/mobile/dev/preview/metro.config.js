@@ -3,5 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // In a browser, SQLite and Lottie run as WebAssembly.
 config.resolver.assetExts.push('wasm');
+// The address is inlined into the bundle, and Metro's cache key does not include it.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
 
 module.exports = config;

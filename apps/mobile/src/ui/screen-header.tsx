@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from './icon-button';
@@ -25,9 +25,11 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const goBack = useGoBack();
+  // Equal widths on both sides keep the title centred.
+  const [actionsWidth, setActionsWidth] = useState(TOUCH_TARGET_SIZE);
   return (
     <Row gap="sm" justify="space-between" style={styles.header}>
-      <Row style={styles.side}>
+      <Row style={[styles.side, styles.leaveSide, { width: actionsWidth }]}>
         <IconButton
           icon={leaveAction === 'back' ? ChevronLeft : X}
           label={leaveAction === 'back' ? 'Back' : 'Close'}
@@ -46,7 +48,12 @@ export function ScreenHeader({
           {title}
         </Text>
       )}
-      <Row gap="sm" justify="flex-end" style={styles.side}>
+      <Row
+        gap="sm"
+        justify="flex-end"
+        onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+        style={styles.side}
+      >
         {actions}
       </Row>
     </Row>
@@ -84,6 +91,8 @@ export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactNo
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md, paddingBottom: SPACING.md },
-  side: { flexGrow: 1, flexShrink: 0, minWidth: TOUCH_TARGET_SIZE },
+  side: { minWidth: TOUCH_TARGET_SIZE },
+  // A long title may take this side's spare width.
+  leaveSide: { flexShrink: 100 },
   title: { flexShrink: 1 },
 });
