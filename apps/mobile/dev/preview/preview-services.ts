@@ -5,6 +5,7 @@ import { openDatabase } from '../../src/database/database';
 import { openExpoSqliteConnection } from '../../src/database/expo-sqlite-connection';
 import { createHttpApiService } from '../../src/services/api/http-api-service';
 import { nativeAppStateService } from '../../src/services/app-state';
+import { createExpoBeepService } from '../../src/services/beep/expo-beep-service';
 import { expoClipboardService } from '../../src/services/clipboard';
 import { systemClock } from '../../src/services/clock';
 import { createHttpClient } from '../../src/services/http/http-client';
@@ -24,7 +25,6 @@ import { createFakeScreenService } from '../fakes/fake-screen-service';
 import { createFakeShareSheetService } from '../fakes/fake-share-sheet-service';
 import { createFakeTokenStore } from '../fakes/fake-token-store';
 import { createFakeWidgetService } from '../fakes/fake-widget-service';
-import { createBrowserBeepService } from './browser-beep-service';
 import { createBrowserDocumentService } from './browser-document-service';
 import { createBrowserPhotoPickerService } from './browser-photo-picker-service';
 import { createBrowserPhotoStore } from './browser-photo-store';
@@ -43,7 +43,7 @@ export async function createPreviewServices(): Promise<DevServices> {
     api: createHttpApiService({ http, tokenStore, clock }),
     appState: nativeAppStateService,
     backgroundAudio: createFakeBackgroundAudioService(),
-    beeps: createBrowserBeepService(),
+    beeps: createExpoBeepService(),
     cacheStorage: AsyncStorage,
     clipboard: expoClipboardService,
     clock,

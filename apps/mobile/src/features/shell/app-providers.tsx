@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { CalendarProvider } from '../../services/calendar-context';
 import { DialogProvider } from '../../ui/dialogs';
 import { ToastProvider } from '../../ui/toasts';
+import { WorkoutLaunchProvider } from '../runner/workout-launch-context';
 import { SettingsProvider } from '../settings/settings-provider';
 import { QueryProvider } from './query-provider';
 
@@ -17,7 +18,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
           <CalendarProvider>
             <SettingsProvider>
               <DialogProvider>
-                <ToastProvider>{children}</ToastProvider>
+                <ToastProvider>
+                  <WorkoutLaunchProvider>{children}</WorkoutLaunchProvider>
+                </ToastProvider>
               </DialogProvider>
             </SettingsProvider>
           </CalendarProvider>

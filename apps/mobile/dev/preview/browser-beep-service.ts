@@ -1,1 +1,0 @@
-export { createExpoBeepService as createBrowserBeepService } from '../../src/services/beep/expo-beep-service';
