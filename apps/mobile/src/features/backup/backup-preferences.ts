@@ -1,0 +1,35 @@
+import type { Backup } from '@hangboard/core';
+
+import type { DatabaseReader, Transaction } from '../../database/database';
+import { type LocalValue, readLocalValue, writeLocalValue } from '../../database/local-values';
+import { STORED_SETTINGS } from '../settings/settings';
+
+/** The local values that the user chose. Drafts, checkpoints and the account are not backed up. */
+const PREFERENCES: LocalValue<unknown>[] = [STORED_SETTINGS];
+
+export async function readPreferences(reader: DatabaseReader): Promise<Backup['preferences']> {
+  const preferences: Backup['preferences'] = {};
+  for (const preference of PREFERENCES) {
+    const value = await readLocalValue(reader, preference);
+    if (value !== null) preferences[preference.key] = value;
+  }
+  return preferences;
+}
+
+/** Preferences have no timestamps, so a choice made on this phone wins. */
+export async function restorePreferences(
+  transaction: Transaction,
+  preferences: Backup['preferences'],
+): Promise<void> {
+  for (const preference of PREFERENCES) {
+    const backupValue = preference.schema.safeParse(preferences[preference.key]).data;
+    if (backupValue === undefined) continue;
+    const storedValue = await readLocalValue(transaction, preference);
+    await writeLocalValue(transaction, preference, mergePreference(backupValue, storedValue));
+  }
+}
+
+function mergePreference(backupValue: unknown, storedValue: unknown): unknown {
+  const areObjects = typeof backupValue === 'object' && typeof storedValue === 'object';
+  return areObjects ? { ...backupValue, ...storedValue } : (storedValue ?? backupValue);
+}
