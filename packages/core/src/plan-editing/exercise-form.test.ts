@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 
 import { buildExercise, createTestId } from '../../test/builders';
 import type { Exercise } from '../plans';
-import { exerciseFormSchema, normalizeExercise } from './exercise-form';
+import {
+  createExercise,
+  exerciseFormSchema,
+  normalizeExercise,
+  selectTiming,
+} from './exercise-form';
 
 function parseForm(overrides: Partial<Exercise>) {
   return exerciseFormSchema.safeParse(normalizeExercise(buildExercise(overrides)));
@@ -40,5 +45,24 @@ describe('exercise form rules', () => {
 
   it('keeps the weight of a lift that was a feet-down hang', () => {
     expect(parseForm({ movement: 'lift', isFeetDown: true, addedKg: 20 }).data?.addedKg).toBe(20);
+  });
+});
+
+describe('selectTiming', () => {
+  const exercise = createExercise(createTestId());
+
+  it('switches an untouched timing to 7/3 repeaters for power endurance', () => {
+    expect(selectTiming(exercise, { kind: 'powerEndurance' })).toMatchObject({
+      hangSec: 7,
+      restSec: 3,
+    });
+  });
+
+  it('switches an untouched timing to a pace for pull-ups', () => {
+    expect(selectTiming(exercise, { kind: 'strength', movement: 'pullUp' }).hangSec).toBe(3);
+  });
+
+  it('keeps a timing that the user changed', () => {
+    expect(selectTiming({ ...exercise, sets: 5 }, { kind: 'powerEndurance' }).hangSec).toBe(10);
   });
 });

@@ -1,12 +1,35 @@
 import { getAddedKgRange } from '../loads';
 import { type Exercise, type ExerciseKind, exerciseSchema } from '../plans';
-import type { ExerciseTiming } from '../timeline';
+import { type ExerciseTiming, isCountedMovement } from '../timeline';
 
-/** The timing that a new exercise of each kind starts with: max hangs and 7/3 repeaters. */
-export const DEFAULT_TIMINGS: Record<ExerciseKind, ExerciseTiming> = {
+type ExerciseType = Pick<Exercise, 'kind' | 'movement'>;
+
+const HANG_TIMINGS: Record<ExerciseKind, ExerciseTiming> = {
   strength: { hangSec: 10, restSec: 50, reps: 3, sets: 3, setRestSec: 180 },
   powerEndurance: { hangSec: 7, restSec: 3, reps: 6, sets: 3, setRestSec: 180 },
 };
+const COUNTED_TIMING: ExerciseTiming = {
+  hangSec: 3,
+  restSec: 0,
+  reps: 5,
+  sets: 3,
+  setRestSec: 120,
+};
+export const TIMING_FIELDS = ['hangSec', 'restSec', 'reps', 'sets', 'setRestSec'] as const;
+
+function getDefaultTiming(type: ExerciseType): ExerciseTiming {
+  return isCountedMovement(type) ? COUNTED_TIMING : HANG_TIMINGS[type.kind];
+}
+
+/** Returns the default timing of `nextType`, unless the user has changed that of `exercise`. */
+export function selectTiming(
+  exercise: ExerciseType & ExerciseTiming,
+  nextType: ExerciseType,
+): ExerciseTiming {
+  const defaultTiming = getDefaultTiming(exercise);
+  const isDefault = TIMING_FIELDS.every((field) => exercise[field] === defaultTiming[field]);
+  return isDefault ? getDefaultTiming(nextType) : exercise;
+}
 
 export function createExercise(id: string): Exercise {
   return {
@@ -14,7 +37,7 @@ export function createExercise(id: string): Exercise {
     kind: 'strength',
     leftGripId: null,
     rightGripId: null,
-    ...DEFAULT_TIMINGS.strength,
+    ...HANG_TIMINGS.strength,
     addedKg: 0,
     note: '',
   };

@@ -1,6 +1,11 @@
 import type { Exercise } from './exercise';
 
-export interface ProfileBar {
+export type ProfileExercise = Pick<
+  Exercise,
+  'sets' | 'reps' | 'addedKg' | 'loadPercent' | 'movement' | 'isFeetDown' | 'isWarmUp'
+>;
+
+interface ProfileBar {
   /** The left edge, the width and the height are fractions of the profile's size. */
   x: number;
   width: number;
@@ -20,7 +25,7 @@ const WARM_UP_HEIGHT_FACTOR = 0.6;
 const NOMINAL_BODY_WEIGHT_KG = 70;
 const NOMINAL_MAX_LOAD_KG = 90;
 
-function estimateLoadKg(exercise: Exercise): number {
+function estimateLoadKg(exercise: ProfileExercise): number {
   if (exercise.loadPercent !== undefined) return (NOMINAL_MAX_LOAD_KG * exercise.loadPercent) / 100;
   if (exercise.movement === 'lift') return exercise.addedKg;
   return exercise.isFeetDown
@@ -29,7 +34,7 @@ function estimateLoadKg(exercise: Exercise): number {
 }
 
 /** Returns one bar per rep; a long session gets one per set, and a very long one per exercise. */
-export function buildIntervalProfile(exercises: readonly Exercise[]): ProfileBar[] {
+export function buildIntervalProfile(exercises: readonly ProfileExercise[]): ProfileBar[] {
   const hasRepBars =
     exercises.reduce((sum, { sets, reps }) => sum + sets * reps, 0) <= MAX_BAR_COUNT;
   const hasSetBars = exercises.reduce((sum, { sets }) => sum + sets, 0) <= MAX_BAR_COUNT;

@@ -1,0 +1,65 @@
+import {
+  archiveRemovedSessions,
+  copyPlan,
+  createUniqueName,
+  type IdGenerator,
+  type Plan,
+  type PlanDraft,
+} from '@hangboard/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Transaction } from '../../database/database';
+import { useDatabaseQuery } from '../../database/database-hooks';
+import { findRecord, listRecords, saveRecord } from '../../database/record-store';
+import { readActiveSchedule } from '../schedule/schedule-queries';
+import { activatePlan } from '../schedule/schedule-repository';
+
+/**
+ * Stores `draft` and archives the sessions that it no longer has. A new plan becomes active, with
+ * the local date `today` as its start, when no plan is active.
+ */
+export async function savePlan(
+  transaction: Transaction,
+  draft: PlanDraft,
+  today: string,
+): Promise<Plan> {
+  const storedPlan = await findRecord(transaction, 'plans', draft.id);
+  if (storedPlan)
+    return saveRecord(transaction, 'plans', archiveRemovedSessions(draft, storedPlan));
+
+  const hasActivePlan = (await readActiveSchedule(transaction, today)) !== null;
+  const createdAt = new Date(transaction.nowMs).toISOString();
+  const plan = await saveRecord(transaction, 'plans', { ...draft, createdAt });
+  if (!hasActivePlan) await activatePlan(transaction, { planId: plan.id, today });
+  return plan;
+}
+
+/** Stores a copy of `plan` with new ids and a name that no other plan has. */
+export async function savePlanCopy(
+  transaction: Transaction,
+  { plan, today, createId }: { plan: PlanDraft; today: string; createId: IdGenerator },
+): Promise<Plan> {
+  const usedNames = (await listRecords(transaction, 'plans')).map(({ name }) => name);
+  const name = createUniqueName(plan.name, usedNames);
+  return savePlan(transaction, { ...copyPlan(plan, createId), name }, today);
+}
+
+/** Newest first. */
+export function usePlans(): UseQueryResult<Plan[]> {
+  return useDatabaseQuery({
+    queryKey: ['plans'],
+    topics: ['plans'],
+    read: async (reader) =>
+      (await listRecords(reader, 'plans')).sort(
+        (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+      ),
+  });
+}
+
+export function usePlan(id: string): UseQueryResult<Plan | null> {
+  return useDatabaseQuery({
+    queryKey: ['plan', id],
+    topics: ['plans'],
+    read: (reader) => findRecord(reader, 'plans', id),
+  });
+}
