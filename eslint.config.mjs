@@ -7,7 +7,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/test/**', '**/*.co
 const MOBILE_SOURCE = 'apps/mobile/src';
 
 const NO_DEV_IMPORTS = {
-  regex: '(^|/)(dev|test)/|^@hangboard/core/testing$',
+  regex: '(^|/)(dev|test)/|^@hangboard/core/testing',
   message: 'Source must not import dev or test modules.',
 };
 const NO_ICON_INDEX = {
