@@ -1,25 +1,22 @@
-import { calculateTotalLoadKg, type Workout } from '@hangboard/core';
+import { calculateWorkoutTotals, listSeriesResults, type Workout } from '@hangboard/core';
 import { eq } from 'drizzle-orm';
 
 import type { Transaction } from './database';
 import { workouts, workoutSets } from './workout-tables';
 
 function buildSetRows(workout: Workout): (typeof workoutSets.$inferInsert)[] {
+  const { id: workoutId, date, startedAt, bodyWeightKg } = workout;
+  const resultsBySet = new Map(listSeriesResults(workout).map((result) => [result.set, result]));
   return workout.exercises
-    .flatMap(({ exercise, leftGrip, rightGrip, sets }) =>
+    .flatMap(({ exercise, sets }) =>
       sets.map((set) => ({
         ...set,
-        workoutId: workout.id,
-        date: workout.date,
         isWarmUp: exercise.isWarmUp ?? false,
-        movement: exercise.movement ?? 'hang',
-        gripPosition: exercise.gripPosition,
-        depthMm: (set.hand === 'right' ? rightGrip : leftGrip)?.depthMm,
-        hangSec: exercise.hangSec,
-        totalLoadKg: calculateTotalLoadKg({ ...set, exercise, bodyWeightKg: workout.bodyWeightKg }),
+        seriesKey: resultsBySet.get(set)?.seriesKey,
+        totalLoadKg: resultsBySet.get(set)?.totalLoadKg,
       })),
     )
-    .map((row, rowIndex) => ({ ...row, rowIndex }));
+    .map((row, rowIndex) => ({ ...row, workoutId, rowIndex, date, startedAt, bodyWeightKg }));
 }
 
 export async function replaceWorkoutRows({ orm }: Transaction, workout: Workout): Promise<void> {
@@ -29,9 +26,7 @@ export async function replaceWorkoutRows({ orm }: Transaction, workout: Workout)
 
   await orm.insert(workouts).values({
     ...workout,
-    hangTimeSec: workout.exercises
-      .flatMap(({ sets }) => sets)
-      .reduce((sum, set) => sum + set.hangTimeSec, 0),
+    hangTimeSec: calculateWorkoutTotals(workout.exercises).hangTimeSec,
     hasWarmUp: workout.exercises.some(({ exercise }) => exercise.isWarmUp),
   });
   const setRows = buildSetRows(workout);

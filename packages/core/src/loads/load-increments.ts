@@ -1,4 +1,4 @@
-import { convertToKg, type WeightUnit } from '../common';
+import type { WeightUnit } from '../common';
 import { LOAD_TOLERANCE_KG } from '../progress';
 
 /** The smallest plates in common use, in each unit. */
@@ -6,15 +6,7 @@ export const SMALLEST_WEIGHT_OPTIONS: Record<WeightUnit, readonly number[]> = {
   kg: [0.25, 0.5, 1, 1.25, 2.5],
   lb: [0.5, 1, 1.25, 2.5, 5],
 };
-const DEFAULT_SMALLEST_WEIGHTS: Record<WeightUnit, number> = { kg: 1.25, lb: 2.5 };
-
-export function getDefaultSmallestWeight(unit: WeightUnit): number {
-  return DEFAULT_SMALLEST_WEIGHTS[unit];
-}
-
-export function getDefaultSmallestWeightKg(unit: WeightUnit): number {
-  return convertToKg(DEFAULT_SMALLEST_WEIGHTS[unit], unit);
-}
+export const DEFAULT_SMALLEST_WEIGHTS: Record<WeightUnit, number> = { kg: 1.25, lb: 2.5 };
 
 /** Rounds toward the lighter load, so assistance grows: -6 kg becomes -7.5 kg in steps of 2.5. */
 export function roundDownToIncrement(weightKg: number, incrementKg: number): number {
