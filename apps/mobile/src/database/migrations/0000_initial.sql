@@ -31,19 +31,20 @@ CREATE TABLE `workout_sets` (
 	`workout_id` text NOT NULL,
 	`row_index` integer NOT NULL,
 	`date` text NOT NULL,
+	`started_at` text NOT NULL,
 	`is_warm_up` integer NOT NULL,
-	`movement` text NOT NULL,
 	`hand` text NOT NULL,
-	`grip_position` text,
-	`depth_mm` real,
-	`hang_sec` integer NOT NULL,
 	`reps_planned` integer NOT NULL,
 	`reps_done` integer NOT NULL,
 	`added_kg` real NOT NULL,
+	`series_key` text,
 	`total_load_kg` real,
+	`body_weight_kg` real,
 	PRIMARY KEY(`workout_id`, `row_index`)
 );
 --> statement-breakpoint
+CREATE INDEX `workout_sets_series_date` ON `workout_sets` (`series_key`,`date`,`started_at`) WHERE series_key is not null;--> statement-breakpoint
+CREATE INDEX `workout_sets_series_load` ON `workout_sets` (`series_key`,total_load_kg desc,`date`) WHERE series_key is not null;--> statement-breakpoint
 CREATE TABLE `workouts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`plan_id` text,
@@ -56,9 +57,11 @@ CREATE TABLE `workouts` (
 	`reps_planned` integer NOT NULL,
 	`hang_time_sec` real NOT NULL,
 	`effort` integer,
+	`body_weight_kg` real,
 	`has_warm_up` integer NOT NULL,
 	`is_deload` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `workouts_date` ON `workouts` (`date`,`started_at`);--> statement-breakpoint
-CREATE INDEX `workouts_plan` ON `workouts` (`plan_id`);
+CREATE INDEX `workouts_plan` ON `workouts` (`plan_id`);--> statement-breakpoint
+CREATE INDEX `workouts_without_body_weight` ON `workouts` (`date`) WHERE body_weight_kg is null;
