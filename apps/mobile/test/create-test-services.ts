@@ -38,7 +38,7 @@ export async function createTestServices() {
     connection,
     serverUrl: 'https://hangboard.example',
     createId: (): string => randomUUID(),
-    api: createFakeApiService({ network, tokenStore, clock }),
+    api: createFakeApiService({ network, clock }),
     appState: createFakeAppStateService(),
     backgroundAudio: createFakeBackgroundAudioService(),
     beeps: createFakeBeepService(),

@@ -14,7 +14,7 @@ export async function createPhoneServices(): Promise<DevServices> {
   return {
     ...services,
     network,
-    api: createHttpApiService({ http, tokenStore, clock }),
+    api: createHttpApiService({ http }),
     purchases: createFakePurchaseService({ storage: cacheStorage, network, clock }),
   };
 }

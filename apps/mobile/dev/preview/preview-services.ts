@@ -40,7 +40,7 @@ export async function createPreviewServices(): Promise<DevServices> {
   return {
     serverUrl,
     createId: () => randomUUID(),
-    api: createHttpApiService({ http, tokenStore, clock }),
+    api: createHttpApiService({ http }),
     appState: nativeAppStateService,
     backgroundAudio: createFakeBackgroundAudioService(),
     beeps: createExpoBeepService(),

@@ -1,11 +1,14 @@
 import {
   calculateNextUpdatedAt,
+  COLLECTION_NAMES,
   COLLECTION_SCHEMAS,
+  type CheckIn,
   type CollectionName,
   type CollectionRecord,
   isValidRecord,
   type RecordInput,
   type SyncedRecord,
+  type Workout,
 } from '@hangboard/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 
@@ -15,6 +18,20 @@ import { parseJson } from './parse-json';
 import { outbox, records } from './record-tables';
 import { replaceWorkoutRows } from './workout-rows';
 
+const IS_LIVE = eq(records.deleted, false);
+
+export interface RecordKey {
+  collection: string;
+  id: string;
+}
+
+export function matchRecord(
+  table: typeof records | typeof outbox,
+  key: RecordKey,
+): SQL | undefined {
+  return and(eq(table.collection, key.collection), eq(table.id, key.id));
+}
+
 async function selectRecords<Name extends CollectionName>(
   { orm }: DatabaseReader,
   collection: Name,
@@ -23,13 +40,20 @@ async function selectRecords<Name extends CollectionName>(
   const rows = await orm
     .select({ body: records.body })
     .from(records)
-    .where(and(eq(records.collection, collection), eq(records.deleted, false), condition));
+    .where(and(eq(records.collection, collection), condition));
   // An invalid row stays in the table, where a newer app version may be able to read it.
   return rows.map((row) => parseJson(row.body)).filter((body) => isValidRecord(collection, body));
 }
 
 /** Returns the valid records of `collection` that are not deleted, in no defined order. */
 export function listRecords<Name extends CollectionName>(
+  reader: DatabaseReader,
+  collection: Name,
+): Promise<CollectionRecord<Name>[]> {
+  return selectRecords(reader, collection, IS_LIVE);
+}
+
+export function listRecordsWithTombstones<Name extends CollectionName>(
   reader: DatabaseReader,
   collection: Name,
 ): Promise<CollectionRecord<Name>[]> {
@@ -42,39 +66,49 @@ export async function findRecord<Name extends CollectionName>(
   collection: Name,
   id: string,
 ): Promise<CollectionRecord<Name> | null> {
-  const [record] = await selectRecords(reader, collection, eq(records.id, id));
+  const [record] = await selectRecords(reader, collection, and(IS_LIVE, eq(records.id, id)));
   return record ?? null;
 }
 
-/** Writes `record` unchanged, with the rows derived from it, and without an outbox entry. */
+/** False for a record that a newer app version wrote with a collection or value unknown here. */
+export function isReadableRecord(collection: string, record: unknown): boolean {
+  return COLLECTION_NAMES.some((name) => name === collection && isValidRecord(name, record));
+}
+
+/**
+ * Writes `record` unchanged, with the rows derived from it, and without an outbox entry.
+ * Without `serverVersion`, the stored one stays.
+ */
 export async function putRecord(
   transaction: Transaction,
-  collection: CollectionName,
+  collection: string,
   record: SyncedRecord,
+  serverVersion?: string | null,
 ): Promise<void> {
+  const isUnreadable = !isReadableRecord(collection, record);
   const columns = {
     updatedAt: record.updatedAt,
     deleted: record.deleted,
     body: JSON.stringify(record),
+    isUnreadable,
+    serverVersion,
   };
   await transaction.orm
     .insert(records)
     .values({ collection, id: record.id, ...columns })
     .onConflictDoUpdate({ target: [records.collection, records.id], set: columns });
 
-  if (collection === 'workouts' && isValidRecord(collection, record)) {
-    await replaceWorkoutRows(transaction, record);
-  }
-  if (collection === 'checkIns' && isValidRecord(collection, record)) {
-    await replaceCheckInRow(transaction, record);
-  }
+  // Like a tombstone, an unreadable record has no derived rows.
+  const rowSource = isUnreadable ? { ...record, deleted: true } : record;
+  if (collection === 'workouts') await replaceWorkoutRows(transaction, rowSource as Workout);
+  if (collection === 'checkIns') await replaceCheckInRow(transaction, rowSource as CheckIn);
   transaction.markChanged(collection);
 }
 
 /** Marks the record for upload. */
 export async function enqueueRecord(
   transaction: Transaction,
-  collection: CollectionName,
+  collection: string,
   id: string,
 ): Promise<void> {
   await transaction.orm
@@ -87,6 +121,13 @@ export async function enqueueRecord(
   transaction.markChanged('outbox');
 }
 
+/** Returns the fields of the stored `body` that only a newer app version defines. */
+function pickUnknownFields(collection: CollectionName, body: string): object {
+  const { shape } = COLLECTION_SCHEMAS[collection];
+  const fields = Object.entries(parseJson(body) ?? {});
+  return Object.fromEntries(fields.filter(([name]) => !(name in shape)));
+}
+
 async function saveNextVersion<Name extends CollectionName>(
   transaction: Transaction,
   collection: Name,
@@ -94,21 +135,25 @@ async function saveNextVersion<Name extends CollectionName>(
   deleted: boolean,
 ): Promise<CollectionRecord<Name>> {
   const [previous] = await transaction.orm
-    .select({ updatedAt: records.updatedAt })
+    .select({ updatedAt: records.updatedAt, body: records.body })
     .from(records)
-    .where(and(eq(records.collection, collection), eq(records.id, input.id)));
+    .where(matchRecord(records, { collection, id: input.id }));
   const updatedAt = calculateNextUpdatedAt(transaction.nowMs, previous?.updatedAt);
-  const record = { ...input, updatedAt, deleted };
+  const unknownFields = previous && pickUnknownFields(collection, previous.body);
+  const record = { ...unknownFields, ...input, updatedAt, deleted };
   COLLECTION_SCHEMAS[collection].parse(record);
 
-  await putRecord(transaction, collection, record);
+  // Sync can replace a record while an editor holds it. Without a base, the server sees the conflict.
+  const isBaseOutdated = 'updatedAt' in input && input.updatedAt !== previous?.updatedAt;
+  await putRecord(transaction, collection, record, isBaseOutdated ? null : undefined);
   await enqueueRecord(transaction, collection, record.id);
   return record as unknown as CollectionRecord<Name>;
 }
 
 /**
  * Validates and stores a local edit, and queues it for upload. Build `input` by spreading the
- * stored record, so that the fields of a newer app version survive.
+ * stored record, so that the nested fields of a newer app version survive, and so that its
+ * `updatedAt` tells which version the edit started from.
  */
 export function saveRecord<Name extends CollectionName>(
   transaction: Transaction,

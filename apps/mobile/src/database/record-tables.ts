@@ -1,4 +1,8 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** A literal, because SQLite cannot match a bound parameter to a partial index. */
+export const IS_UNREADABLE = sql`is_unreadable = 1`;
 
 /** Every record that syncs, stored whole. The other tables of user data derive from it. */
 export const records = sqliteTable(
@@ -12,8 +16,13 @@ export const records = sqliteTable(
     serverVersion: text('server_version'),
     /** The record as JSON. A tombstone keeps the fields that it had. */
     body: text('body').notNull(),
+    /** True when a newer app version wrote `body` and this one cannot validate it. */
+    isUnreadable: integer('is_unreadable', { mode: 'boolean' }).notNull().default(false),
   },
-  (table) => [primaryKey({ columns: [table.collection, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.collection, table.id] }),
+    index('records_unreadable').on(table.isUnreadable).where(IS_UNREADABLE),
+  ],
 );
 
 /** The records with a local change that the server has not confirmed. */
@@ -26,4 +35,17 @@ export const outbox = sqliteTable(
     rejectionMessage: text('rejection_message'),
   },
   (table) => [primaryKey({ columns: [table.collection, table.id] })],
+);
+
+/** The records of accounts that used this phone before the current one. */
+export const archivedRecords = sqliteTable(
+  'archived_records',
+  {
+    ownerEmail: text('owner_email').notNull(),
+    collection: text('collection').notNull(),
+    id: text('id').notNull(),
+    serverVersion: text('server_version'),
+    body: text('body').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerEmail, table.collection, table.id] })],
 );

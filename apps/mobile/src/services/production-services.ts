@@ -38,7 +38,7 @@ export async function createProductionServices(): Promise<Services> {
   return {
     serverUrl,
     createId: () => randomUUID(),
-    api: createHttpApiService({ http, tokenStore, clock }),
+    api: createHttpApiService({ http }),
     appState: nativeAppStateService,
     backgroundAudio: createExpoBackgroundAudioService(),
     beeps: createExpoBeepService(),

@@ -1,7 +1,7 @@
 import { SYNC_LIMITS } from '@hangboard/core';
 import { eq } from 'drizzle-orm';
 
-import type { Database, Transaction } from '../database/database';
+import { type Database, runTransaction, type Transaction } from '../database/database';
 import { ApiError } from '../http/api-error';
 import { accounts, emailCodes } from './account-tables';
 import { createUnauthorizedError } from './authentication';
@@ -17,7 +17,7 @@ export function writeToAccount<Result>(
   accountId: string,
   write: (transaction: Transaction, account: Account) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const [account] = await transaction
       .select()
       .from(accounts)
@@ -49,7 +49,7 @@ export async function deleteAccount(
   database: Database,
   key: { id: string } | { email: string },
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const [account] = await transaction
       .delete(accounts)
       .where('id' in key ? eq(accounts.id, key.id) : eq(accounts.email, key.email))

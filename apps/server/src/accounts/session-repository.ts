@@ -1,7 +1,7 @@
 import type { AccountSession } from '@hangboard/core';
 import { eq } from 'drizzle-orm';
 
-import type { Database } from '../database/database';
+import { type Database, runTransaction } from '../database/database';
 import { accounts, sessions } from './account-tables';
 import { createToken, hashToken } from './tokens';
 
@@ -11,7 +11,7 @@ export async function createSession(
   email: string,
   now: Date,
 ): Promise<AccountSession> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const [account] = await transaction
       .insert(accounts)
       .values({ email, createdAt: now })

@@ -5,7 +5,7 @@ import { expect, inject, it, onTestFinished, vi } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/database-admin';
 import { putRecord } from '../../test/requests';
 import { createTestServer } from '../../test/test-server';
-import { connectDatabase, migrateDatabase } from './database';
+import { connectDatabase, migrateDatabase, runTransaction } from './database';
 
 async function createEmptyDatabaseUrl() {
   const { url, drop } = await createTemporaryDatabase(inject('databaseUrl'));
@@ -34,7 +34,7 @@ it('serves requests again after PostgreSQL ends every connection, as in a restar
   const user = await server.signIn();
   await Promise.all([putRecord(user, 'plans', buildPlan()), putRecord(user, 'plans', buildPlan())]);
 
-  const termination = server.database.transaction((transaction) =>
+  const termination = runTransaction(server.database, (transaction) =>
     transaction.execute(
       sql`select pg_terminate_backend(pid) from (
             select pid from pg_stat_activity where datname = current_database()

@@ -24,6 +24,22 @@ export function connectDatabase(databaseUrl: string): Database {
   return drizzle({ client: pool, casing: 'snake_case' });
 }
 
+/**
+ * Use this instead of `database.transaction`, which does not release its connection when `begin`
+ * fails. Each database restart could then shrink the pool for good.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle({ client, casing: 'snake_case' }).transaction(callback);
+  } finally {
+    client.release();
+  }
+}
+
 /** Applies pending migrations. An advisory lock serializes processes that start together. */
 export async function migrateDatabase(database: Database): Promise<void> {
   const client = await database.$client.connect();

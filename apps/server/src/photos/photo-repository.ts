@@ -22,6 +22,14 @@ export async function hasPhoto(database: Database | Transaction, key: PhotoKey):
   return (await database.$count(photos, matchPhoto(key))) > 0;
 }
 
+export async function listPhotoFileNames(database: Database, ownerId: string): Promise<string[]> {
+  const rows = await database
+    .select({ fileName: photos.fileName })
+    .from(photos)
+    .where(eq(photos.ownerId, ownerId));
+  return rows.map(({ fileName }) => fileName);
+}
+
 export async function getPhoto(database: Database, key: PhotoKey): Promise<Buffer> {
   const [photo] = await database
     .select({ content: photos.content })

@@ -1,4 +1,4 @@
-import { customBoardSchema, SYNC_LIMITS } from '@hangboard/core';
+import { customBoardSchema, photoListSchema, SYNC_LIMITS } from '@hangboard/core';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -6,7 +6,7 @@ import { BEARER_SECURITY, createAuthentication, getAccountId } from '../accounts
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
-import { createPhotoNotFoundError, getPhoto, hasPhoto, savePhoto } from './photo-repository';
+import { getPhoto, listPhotoFileNames, savePhoto } from './photo-repository';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -25,14 +25,16 @@ export const photoRoutes: FastifyPluginCallbackZod<Dependencies> = (app, { datab
     parsed(null, body),
   );
 
-  app.head(
-    '/photos/:fileName',
-    { schema: { ...PHOTO_SCHEMA, summary: 'Check whether a board photo is stored' } },
-    async (request, reply) => {
-      const key = { ownerId: getAccountId(request), ...request.params };
-      if (!(await hasPhoto(database, key))) throw createPhotoNotFoundError();
-      return reply.send();
+  app.get(
+    '/photos',
+    {
+      schema: {
+        summary: 'List the account’s board photos',
+        security: BEARER_SECURITY,
+        response: { 200: photoListSchema },
+      },
     },
+    async (request) => ({ fileNames: await listPhotoFileNames(database, getAccountId(request)) }),
   );
 
   app.get(

@@ -86,3 +86,5 @@ export const uploadBatchResultSchema = z.object({
   checkpoint: checkpointSchema.nullable(),
 });
 export type UploadBatchResult = z.infer<typeof uploadBatchResultSchema>;
+
+export const photoListSchema = z.object({ fileNames: z.array(z.string()) });

@@ -1,0 +1,78 @@
+import type { AccountSession } from '@hangboard/core';
+
+import { clearLocalValue, readLocalValue, writeLocalValue } from '../../database/local-values';
+import { listRecordsWithTombstones } from '../../database/record-store';
+import type { Services } from '../../services/services';
+import { restartSync } from '../sync/sync-state';
+import { archiveRecords, clearRecords, restoreArchivedRecords } from './account-records';
+import { runWithSession, STORED_ACCOUNT } from './account-state';
+
+type AccountServices = Pick<
+  Services,
+  'api' | 'createId' | 'database' | 'photoStore' | 'tokenStore'
+>;
+
+/**
+ * Signs this phone in. Records without an owner join the account; those of another account are
+ * archived. The status stays `signedOut` until both the records and the token are the new
+ * account's, so an interruption can never pair the token of one with the records of the other.
+ */
+export async function startSession(
+  { createId, database, tokenStore }: AccountServices,
+  { token, account: { email } }: AccountSession,
+): Promise<void> {
+  const account = { email, sessionId: createId() };
+  await database.write(async (transaction) => {
+    const previous = await readLocalValue(transaction, STORED_ACCOUNT);
+    if (previous?.email !== email) {
+      if (previous) await archiveRecords(transaction, previous.email);
+      await restoreArchivedRecords(transaction, email);
+      await restartSync(transaction);
+    }
+    await writeLocalValue(transaction, STORED_ACCOUNT, { ...account, status: 'signedOut' });
+  });
+  await tokenStore.writeToken(token);
+  await database.write((transaction) =>
+    writeLocalValue(transaction, STORED_ACCOUNT, { ...account, status: 'signedIn' }),
+  );
+}
+
+/** Keeps the records and the outbox. It works offline too: the only copy of the token is erased. */
+export async function signOut({ api, database, tokenStore }: AccountServices): Promise<void> {
+  const token = await tokenStore.readToken();
+  await database.write(async (transaction) => {
+    const account = await readLocalValue(transaction, STORED_ACCOUNT);
+    if (!account) return;
+    await writeLocalValue(transaction, STORED_ACCOUNT, { ...account, status: 'signedOut' });
+  });
+  await tokenStore.clearToken();
+  if (token !== null) await api.signOut(token).catch(() => undefined);
+}
+
+/** Deletes the account on the server. Records that stay on the phone then have no owner. */
+export async function deleteAccount(
+  services: AccountServices,
+  { keepsRecords }: { keepsRecords: boolean },
+): Promise<void> {
+  const { api, database, photoStore, tokenStore } = services;
+  await runWithSession(services, ({ token }) => api.deleteAccount(token));
+
+  const erasedBoards = await database.write(async (transaction) => {
+    const boards = keepsRecords ? [] : await listRecordsWithTombstones(transaction, 'boards');
+    if (!keepsRecords) await clearRecords(transaction);
+    await restartSync(transaction);
+    await clearLocalValue(transaction, STORED_ACCOUNT);
+    return boards;
+  });
+  await tokenStore.clearToken();
+  for (const { photoFileName } of erasedBoards) await photoStore.deletePhoto(photoFileName);
+}
+
+/** iOS keeps the keychain after an uninstall, so a new install can find an old token. */
+export async function discardOrphanedToken({
+  database,
+  tokenStore,
+}: AccountServices): Promise<void> {
+  const account = await readLocalValue(database, STORED_ACCOUNT);
+  if (account?.status !== 'signedIn') await tokenStore.clearToken();
+}

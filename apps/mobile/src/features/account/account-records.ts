@@ -1,0 +1,39 @@
+import { COLLECTION_NAMES, type SyncedRecord } from '@hangboard/core';
+import { eq, sql } from 'drizzle-orm';
+
+import { checkIns } from '../../database/check-in-tables';
+import type { Transaction } from '../../database/database';
+import { putRecord } from '../../database/record-store';
+import { archivedRecords, outbox, records } from '../../database/record-tables';
+import { workouts, workoutSets } from '../../database/workout-tables';
+
+/** Removes every record from this phone, without tombstones. */
+export async function clearRecords(transaction: Transaction): Promise<void> {
+  for (const table of [records, outbox, workouts, workoutSets, checkIns]) {
+    await transaction.orm.delete(table);
+  }
+  for (const topic of [...COLLECTION_NAMES, 'outbox']) transaction.markChanged(topic);
+}
+
+/** Moves every record out of the app's view, until `ownerEmail` signs in again. */
+export async function archiveRecords(transaction: Transaction, ownerEmail: string): Promise<void> {
+  const { orm } = transaction;
+  const { collection, id, serverVersion, body } = records;
+  const owner = sql<string>`${ownerEmail}`.as('owner_email');
+  await orm
+    .insert(archivedRecords)
+    .select(orm.select({ ownerEmail: owner, collection, id, serverVersion, body }).from(records));
+  await clearRecords(transaction);
+}
+
+export async function restoreArchivedRecords(
+  transaction: Transaction,
+  ownerEmail: string,
+): Promise<void> {
+  const isOwned = eq(archivedRecords.ownerEmail, ownerEmail);
+  const rows = await transaction.orm.select().from(archivedRecords).where(isOwned);
+  for (const { collection, body, serverVersion } of rows) {
+    await putRecord(transaction, collection, JSON.parse(body) as SyncedRecord, serverVersion);
+  }
+  await transaction.orm.delete(archivedRecords).where(isOwned);
+}

@@ -1,0 +1,75 @@
+import type { PullPage, SyncedRecord } from '@hangboard/core';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+
+import type { Transaction } from '../../database/database';
+import {
+  isReadableRecord,
+  listRecordsWithTombstones,
+  putRecord,
+  saveRecord,
+} from '../../database/record-store';
+import { IS_UNREADABLE, outbox, records } from '../../database/record-tables';
+import { JOINS_RECORD } from './outbox';
+import type { SyncContext } from './sync-context';
+import { readSyncState, updateSyncState } from './sync-state';
+
+/** Stores the page's records and its cursor in one transaction. */
+async function applyPage(transaction: Transaction, page: PullPage): Promise<void> {
+  const collections = [...new Set(page.records.map(({ collection }) => collection))];
+  const ids = page.records.map(({ id }) => id);
+  const localRows = await transaction.orm
+    .select({
+      collection: records.collection,
+      id: records.id,
+      serverVersion: records.serverVersion,
+      pendingId: outbox.id,
+    })
+    .from(records)
+    .leftJoin(outbox, JOINS_RECORD)
+    .where(and(inArray(records.collection, collections), inArray(records.id, ids)));
+  const localRowsByKey = new Map(localRows.map((row) => [`${row.collection}/${row.id}`, row]));
+
+  const conflictCopyIds = [...((await readSyncState(transaction)).conflictCopyIds ?? [])];
+  for (const { collection, id, version, record, isConflictCopy } of page.records) {
+    const local = localRowsByKey.get(`${collection}/${id}`);
+    // The server resolves a pending edit when it is uploaded, and replies with the winner.
+    if (local?.pendingId || local?.serverVersion === version) continue;
+    await putRecord(transaction, collection, record as SyncedRecord, version);
+    if (isConflictCopy) conflictCopyIds.push(id);
+  }
+  const checkpoint = page.checkpoint ?? undefined;
+  await updateSyncState(transaction, { cursor: page.cursor, checkpoint, conflictCopyIds });
+}
+
+/** A plan edited on one phone can use a board that another phone deleted meanwhile. */
+async function restoreBoardsInUse(transaction: Transaction): Promise<void> {
+  const boards = await listRecordsWithTombstones(transaction, 'boards');
+  for (const board of boards.filter(({ deleted }) => deleted)) {
+    const usesBoard = sql`json_extract(${records.body}, '$.boardId') = ${board.id}`;
+    const planCount = await transaction.orm.$count(
+      records,
+      and(eq(records.collection, 'plans'), eq(records.deleted, false), usesBoard),
+    );
+    if (planCount > 0) await saveRecord(transaction, 'boards', board);
+  }
+}
+
+export async function pullChanges({ api, token, write }: SyncContext): Promise<void> {
+  let hasMore = true;
+  while (hasMore) {
+    const { cursor, checkpoint } = await write(readSyncState);
+    const page = await api.pullRecords(token, { since: cursor, checkpoint });
+    await write((transaction) => applyPage(transaction, page));
+    hasMore = page.hasMore;
+  }
+  await write(restoreBoardsInUse);
+}
+
+/** After an app update, derives the rows of the records that the previous version could not read. */
+export async function recoverUnreadableRecords(transaction: Transaction): Promise<void> {
+  const rows = await transaction.orm.select().from(records).where(IS_UNREADABLE);
+  for (const { collection, body } of rows) {
+    const record = JSON.parse(body) as SyncedRecord;
+    if (isReadableRecord(collection, record)) await putRecord(transaction, collection, record);
+  }
+}
