@@ -10,6 +10,15 @@ CREATE TABLE `local_values` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `archived_records` (
+	`owner_email` text NOT NULL,
+	`collection` text NOT NULL,
+	`id` text NOT NULL,
+	`server_version` text,
+	`body` text NOT NULL,
+	PRIMARY KEY(`owner_email`, `collection`, `id`)
+);
+--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`collection` text NOT NULL,
 	`id` text NOT NULL,
@@ -24,9 +33,11 @@ CREATE TABLE `records` (
 	`deleted` integer NOT NULL,
 	`server_version` text,
 	`body` text NOT NULL,
+	`is_unreadable` integer DEFAULT false NOT NULL,
 	PRIMARY KEY(`collection`, `id`)
 );
 --> statement-breakpoint
+CREATE INDEX `records_unreadable` ON `records` (`is_unreadable`) WHERE is_unreadable = 1;--> statement-breakpoint
 CREATE TABLE `workout_sets` (
 	`workout_id` text NOT NULL,
 	`row_index` integer NOT NULL,
