@@ -1,7 +1,6 @@
-import type { NumberRange } from '../common';
-import { EXERCISE_LIMITS, type Exercise, type Hand } from '../plans';
+import type { Exercise, Hand } from '../plans';
 import { listExerciseHands, listLoadedGrips } from '../progress';
-import type { ExerciseGrips } from '../workouts';
+import { type ExerciseGrips, getAddedKgRange } from '../workouts';
 import { roundDownToIncrement } from './load-increments';
 import {
   calculateMaxLoadKg,
@@ -25,11 +24,6 @@ export type LoadResolution =
   | { status: 'bodyWeightMissing' }
   /** `addedKg` is the computed load, which the limits of an exercise do not allow. */
   | { status: 'outOfRange'; addedKg: number };
-
-/** A lift has no assistance, so its load starts at 0. */
-export function getAddedKgRange({ movement }: Pick<Exercise, 'movement'>): NumberRange {
-  return movement === 'lift' ? { ...EXERCISE_LIMITS.addedKg, min: 0 } : EXERCISE_LIMITS.addedKg;
-}
 
 function findTestConditions(
   { gripPosition, movement = 'hang' }: Exercise,

@@ -1,8 +1,12 @@
 import { countDaysBetween } from '../common';
 import type { Exercise } from '../plans';
-import { calculateSetTotals, calculateTotalLoadKg, type WorkoutExercise } from '../workouts';
+import {
+  calculateSetTotals,
+  calculateTotalLoadKg,
+  getAddedKgRange,
+  type WorkoutExercise,
+} from '../workouts';
 import { isSameLoad, roundDownToIncrement } from './load-increments';
-import { getAddedKgRange } from './resolve-load';
 
 const MAX_RAISE_FRACTION = 0.025;
 const MISSED_REPS_REDUCTION_FRACTION = 0.05;

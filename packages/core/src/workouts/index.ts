@@ -1,3 +1,4 @@
+export * from './load-limits';
 export * from './manual-workout';
 export * from './total-load';
 export * from './workout';

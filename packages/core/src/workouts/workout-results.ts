@@ -1,6 +1,12 @@
+import { z } from 'zod';
+
+import { createIntegerSchema } from '../common';
 import type { Exercise, Hand } from '../plans';
 import { getRepHand } from '../timeline';
+import { createLoadSchema } from './load-limits';
 import type { WorkoutDraft, WorkoutExercise, WorkoutSet } from './workout';
+
+export const MAX_SET_HANG_TIME_SEC = 3_600;
 
 export interface SetTotals {
   repsDone: number;
@@ -15,6 +21,17 @@ export interface SetLocation {
 }
 
 export type SetCorrection = Partial<Pick<WorkoutSet, 'repsDone' | 'addedKg' | 'hangTimeSec'>>;
+
+export function createSetCorrectionSchema(
+  exercise: Exercise,
+  set: WorkoutSet,
+): z.ZodObject<Record<keyof SetCorrection, z.ZodNumber>> {
+  return z.object({
+    repsDone: createIntegerSchema({ min: 0, max: set.repsPlanned }, 'reps'),
+    addedKg: createLoadSchema(exercise),
+    hangTimeSec: createIntegerSchema({ min: 0, max: MAX_SET_HANG_TIME_SEC }, 'seconds'),
+  });
+}
 
 export function calculateSetTotals(sets: readonly WorkoutSet[]): SetTotals {
   const totals = { repsDone: 0, repsPlanned: 0, hangTimeSec: 0 };
@@ -83,4 +100,17 @@ export function correctWorkoutSet<Draft extends WorkoutDraft>(
     return { ...workoutExercise, sets };
   });
   return replaceWorkoutExercises(workout, exercises);
+}
+
+/** Copies the load of one set to every set of its exercise. */
+export function correctExerciseLoad<Draft extends WorkoutDraft>(
+  workout: Draft,
+  { exerciseIndex, entryIndex }: SetLocation,
+): Draft {
+  const exercises = workout.exercises.map((workoutExercise, index) => {
+    const addedKg = workoutExercise.sets[entryIndex]?.addedKg;
+    if (index !== exerciseIndex || addedKg === undefined) return workoutExercise;
+    return { ...workoutExercise, sets: workoutExercise.sets.map((set) => ({ ...set, addedKg })) };
+  });
+  return { ...workout, exercises };
 }

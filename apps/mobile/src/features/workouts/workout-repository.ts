@@ -1,5 +1,4 @@
 import {
-  createCheckInId,
   createStrengthSeries,
   type Exercise,
   type ExerciseGrips,
@@ -13,8 +12,9 @@ import {
 import { and, between, desc, eq, isNotNull } from 'drizzle-orm';
 
 import type { DatabaseReader, Transaction } from '../../database/database';
-import { deleteRecord, findRecord, saveRecord } from '../../database/record-store';
+import { findRecord, saveRecord } from '../../database/record-store';
 import { workouts, workoutSets } from '../../database/workout-tables';
+import { checkInTrainHabit, removeCheckIn } from '../habits/habit-repository';
 import { findBodyWeightKg } from '../loads/body-weight-repository';
 
 export interface LoggedWorkoutSession {
@@ -35,6 +35,7 @@ async function storeWorkout(transaction: Transaction, draft: WorkoutDraft): Prom
 /** Logs a workout that the timer ran, and checks in its date. Saving it again keeps one log. */
 export async function saveWorkout(transaction: Transaction, draft: WorkoutDraft): Promise<Workout> {
   const workout = await storeWorkout(transaction, draft);
+  await checkInTrainHabit(transaction, workout.date);
   return workout;
 }
 
@@ -50,10 +51,11 @@ export async function saveEditedWorkout(
   await storeWorkout(transaction, draft);
   if (!canCheckIn || previousDate === draft.date) return;
 
+  await checkInTrainHabit(transaction, draft.date);
   if (previousDate === undefined) return;
   const remainingDates = await listWorkoutDates(transaction, previousDate, previousDate);
   if (remainingDates.length === 0) {
-    await deleteRecord(transaction, 'checkIns', createCheckInId(TRAIN_HABIT_ID, previousDate));
+    await removeCheckIn(transaction, { habitId: TRAIN_HABIT_ID, date: previousDate });
   }
 }
 

@@ -1,0 +1,101 @@
+import type { Exercise, TestConditions } from '@hangboard/core';
+import { useRouter } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+
+import { useDatabaseQuery } from '../../database/database-hooks';
+import { useToday } from '../../services/calendar-context';
+import { ErrorState } from '../../ui/query-state';
+import { Sheet } from '../../ui/sheet';
+import { useSettings } from '../settings/settings';
+import { BodyWeightSheet } from './body-weight-sheet';
+import {
+  EXERCISE_LOAD_TOPICS,
+  type ExerciseLoad,
+  getInitialAddedKg,
+  readExerciseLoads,
+} from './exercise-loads';
+import { MaxTestSheet } from './max-test-sheet';
+import { MissingLoadsSheet } from './missing-loads-sheet';
+
+interface LoadPromptProps {
+  exercises: readonly Exercise[];
+  boardId: string | null;
+  /** Receives `exercises` with the `addedKg` at which each starts. */
+  onResolved: (exercises: Exercise[]) => void;
+  onCancel: () => void;
+}
+
+/** Turns percentages into loads. It shows a sheet only when it has to ask for something. */
+export function LoadPrompt({
+  exercises,
+  boardId,
+  onResolved,
+  onCancel,
+}: LoadPromptProps): ReactNode {
+  const router = useRouter();
+  const today = useToday();
+  const { weightUnit } = useSettings();
+  const [enteredConditions, setEnteredConditions] = useState<TestConditions | null>(null);
+  const [hasAsked, setHasAsked] = useState(false);
+  const input = { exercises, boardId, date: today, weightUnit };
+  const { data, isError, refetch } = useDatabaseQuery({
+    queryKey: ['exerciseLoads', input],
+    topics: EXERCISE_LOAD_TOPICS,
+    read: (reader) => readExerciseLoads(reader, input),
+  });
+
+  const hasStatus = (status: ExerciseLoad['resolution']['status']): boolean =>
+    data?.loads.some((load) => load.resolution.status === status) ?? false;
+  const isResolved = data?.loads.every((load) => load.resolution.status === 'resolved') ?? false;
+  // After an answer the sheet stays, so that the climber sees the loads before the timer starts.
+  if (data && !isResolved && !hasAsked) setHasAsked(true);
+  const canStart = isResolved && !hasAsked;
+
+  const startWithResolvedLoads = useEffectEvent(() => {
+    const loads = data?.loads ?? [];
+    onResolved(loads.map((load) => ({ ...load.exercise, addedKg: getInitialAddedKg(load) })));
+  });
+  useEffect(() => {
+    if (canStart) startWithResolvedLoads();
+  }, [canStart]);
+
+  if (!data && isError) {
+    return (
+      <Sheet title="Set your loads" onDismiss={onCancel}>
+        <ErrorState onRetry={() => void refetch()} />
+      </Sheet>
+    );
+  }
+  if (!data || canStart) return null;
+  if (enteredConditions) {
+    return (
+      <MaxTestSheet
+        conditions={enteredConditions}
+        bodyWeightKg={data.context.bodyWeightKg}
+        onDismiss={() => setEnteredConditions(null)}
+      />
+    );
+  }
+  if (hasStatus('bodyWeightMissing')) {
+    return (
+      <BodyWeightSheet
+        date={today}
+        initialWeightKg={null}
+        onDismiss={onCancel}
+        onSaved={() => void refetch()}
+      />
+    );
+  }
+  return (
+    <MissingLoadsSheet
+      loads={data.loads}
+      onSubmit={onResolved}
+      onCancel={onCancel}
+      onEnterMaximum={setEnteredConditions}
+      onTakeTest={() => {
+        onCancel();
+        router.push('/max-test');
+      }}
+    />
+  );
+}
