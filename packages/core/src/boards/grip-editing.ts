@@ -1,0 +1,118 @@
+import type { IdGenerator } from '../common';
+import { type Grip, MAX_GRIPS_PER_BOARD } from './board';
+
+/** Fractions of the image's width and height. */
+export type GripPoint = Pick<Grip, 'x' | 'y'>;
+export type GripDetails = Pick<Grip, 'type' | 'depthMm' | 'fingerCount' | 'handCount'>;
+
+/** A point this near to the centre line has no mirror image. */
+const CENTER_TOLERANCE = 0.04;
+/** Two grips this near to each other's mirror image can form a pair. */
+const PAIR_TOLERANCE = 0.1;
+
+function clampPoint({ x, y }: GripPoint): GripPoint {
+  return { x: Math.min(1, Math.max(0, x)), y: Math.min(1, Math.max(0, y)) };
+}
+
+function findUnusedNumber(grips: Grip[]): number {
+  const usedNumbers = new Set(grips.map((grip) => grip.number));
+  let number = 1;
+  while (usedNumbers.has(number)) number += 1;
+  return number;
+}
+
+function findCounterpart(grips: Grip[], grip: Grip): Grip | undefined {
+  return grips.find((other) => other.id !== grip.id && other.number === grip.number);
+}
+
+function mergeGrip(grips: Grip[], gripId: string, changes: Partial<Grip>): Grip[] {
+  return grips.map((grip) => (grip.id === gripId ? { ...grip, ...changes } : grip));
+}
+
+/**
+ * Appends an edge at `point` with the lowest unused number, and with `isMirrored` also the other
+ * hand's grip. Returns `undefined` when the board would exceed `MAX_GRIPS_PER_BOARD`.
+ */
+export function addGrip(
+  grips: Grip[],
+  point: GripPoint,
+  options: { isMirrored: boolean; createId: IdGenerator },
+): Grip[] | undefined {
+  const { x, y } = clampPoint(point);
+  const isCentered = Math.abs(x - 0.5) <= CENTER_TOLERANCE;
+  const createGrip = (gripX: number, side: Grip['side']): Grip => ({
+    id: options.createId(),
+    number: findUnusedNumber(grips),
+    side,
+    type: 'edge',
+    depthMm: null,
+    fingerCount: null,
+    handCount: 1,
+    x: gripX,
+    y,
+  });
+  const newGrips =
+    options.isMirrored && !isCentered
+      ? [x, 1 - x].map((gripX) => createGrip(gripX, gripX < 0.5 ? 'left' : 'right'))
+      : [createGrip(x, 'center')];
+  return grips.length + newGrips.length > MAX_GRIPS_PER_BOARD ? undefined : [...grips, ...newGrips];
+}
+
+/** Moves only `gripId`, because a photo is seldom exactly symmetric. */
+export function moveGrip(grips: Grip[], gripId: string, point: GripPoint): Grip[] {
+  return mergeGrip(grips, gripId, clampPoint(point));
+}
+
+/** Keeps the other numbers, which the user may know by heart. */
+export function removeGrip(grips: Grip[], gripId: string): Grip[] {
+  return grips.filter((grip) => grip.id !== gripId);
+}
+
+/** Applies `details` to `gripId` and to the other grip of its pair. */
+export function updateGripDetails(
+  grips: Grip[],
+  gripId: string,
+  details: Partial<GripDetails>,
+): Grip[] {
+  const number = grips.find((grip) => grip.id === gripId)?.number;
+  return grips.map((grip) => (grip.number === number ? { ...grip, ...details } : grip));
+}
+
+/**
+ * Sets the side of `gripId`. `center` dissolves its pair. `left` or `right` pairs it with an
+ * unpaired grip of the opposite side at its mirror image, whose number it takes.
+ */
+export function setGripSide(grips: Grip[], gripId: string, side: Grip['side']): Grip[] {
+  const grip = grips.find(({ id }) => id === gripId);
+  if (!grip) return grips;
+  const counterpart = findCounterpart(grips, grip);
+  if (side === 'center') {
+    return mergeGrip(grips, gripId, {
+      side,
+      number: counterpart ? findUnusedNumber(grips) : grip.number,
+    });
+  }
+
+  const oppositeSide = side === 'left' ? 'right' : 'left';
+  if (counterpart) {
+    return mergeGrip(mergeGrip(grips, gripId, { side }), counterpart.id, { side: oppositeSide });
+  }
+
+  const getMirrorDistance = ({ x, y }: Grip): number => Math.hypot(1 - x - grip.x, y - grip.y);
+  const [mirrorGrip] = grips
+    .filter((other) => other.id !== gripId && other.side === oppositeSide)
+    .filter((other) => !findCounterpart(grips, other) && getMirrorDistance(other) <= PAIR_TOLERANCE)
+    .sort((a, b) => getMirrorDistance(a) - getMirrorDistance(b));
+  return mergeGrip(grips, gripId, { side, handCount: 1, number: (mirrorGrip ?? grip).number });
+}
+
+/** Returns `grips` positioned on the part `area` of their image, given in fractions of that image. */
+export function cropGrips(
+  grips: Grip[],
+  area: GripPoint & { width: number; height: number },
+): Grip[] {
+  return grips.map((grip) => ({
+    ...grip,
+    ...clampPoint({ x: (grip.x - area.x) / area.width, y: (grip.y - area.y) / area.height }),
+  }));
+}
