@@ -1,0 +1,1 @@
+export { BoardPickerScreen as default } from '../../features/boards/board-picker-screen';
