@@ -1,7 +1,7 @@
 import { COLLECTION_NAMES, type SyncedRecord } from '@hangboard/core';
 import { eq, sql } from 'drizzle-orm';
 
-import { checkIns } from '../../database/check-in-tables';
+import { checkInMonths } from '../../database/check-in-tables';
 import type { Transaction } from '../../database/database';
 import { putRecord } from '../../database/record-store';
 import { archivedRecords, outbox, records } from '../../database/record-tables';
@@ -9,7 +9,7 @@ import { workouts, workoutSets } from '../../database/workout-tables';
 
 /** Removes every record from this phone, without tombstones. */
 export async function clearRecords(transaction: Transaction): Promise<void> {
-  for (const table of [records, outbox, workouts, workoutSets, checkIns]) {
+  for (const table of [records, outbox, workouts, workoutSets, checkInMonths]) {
     await transaction.orm.delete(table);
   }
   for (const topic of [...COLLECTION_NAMES, 'outbox']) transaction.markChanged(topic);
