@@ -1,7 +1,7 @@
 import type { StoreName } from '@hangboard/core';
 import { and, eq, isNull, lte, notExists, or, type SQL } from 'drizzle-orm';
 
-import type { Database, Transaction } from '../database/database';
+import { type Database, runTransaction, type Transaction } from '../database/database';
 import { purchases, revokedTransactions } from './purchase-tables';
 import type { VerifiedPurchase } from './store-verifier';
 
@@ -24,7 +24,7 @@ function matchKey({ store, transactionId }: PurchaseKey): SQL | undefined {
 /** Of two concurrent lookups, the one that started later wins. */
 export async function savePurchase(database: Database, update: PurchaseUpdate): Promise<void> {
   const { replacedTransactionId, ...values } = update;
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await transaction
       .insert(purchases)
       .values(values)

@@ -18,6 +18,8 @@ export interface RestoreStep {
   collection: CollectionName;
   record: SyncedRecord;
   action: RestoreAction;
+  /** The `updatedAt` of the phone's version or tombstone, if it has one. */
+  storedUpdatedAt: string | undefined;
 }
 
 /** Returns one step for each of `records`. No step deletes anything. */
@@ -29,11 +31,11 @@ export function planRestore(
     storedVersions.map((version) => [`${version.collection}/${version.id}`, version]),
   );
   return COLLECTION_NAMES.flatMap((collection) =>
-    records[collection].map((record) => ({
-      collection,
-      record,
-      action: chooseAction(record, versionsByKey.get(`${collection}/${record.id}`)),
-    })),
+    records[collection].map((record) => {
+      const stored = versionsByKey.get(`${collection}/${record.id}`);
+      const action = chooseAction(record, stored);
+      return { collection, record, action, storedUpdatedAt: stored?.updatedAt };
+    }),
   );
 }
 

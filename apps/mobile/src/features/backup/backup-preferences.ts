@@ -2,10 +2,11 @@ import type { Backup } from '@hangboard/core';
 
 import type { DatabaseReader, Transaction } from '../../database/database';
 import { type LocalValue, readLocalValue, writeLocalValue } from '../../database/local-values';
+import { SMALLEST_WEIGHTS } from '../loads/smallest-weight';
 import { STORED_SETTINGS } from '../settings/settings';
 
 /** The local values that the user chose. Drafts, checkpoints and the account are not backed up. */
-const PREFERENCES: LocalValue<unknown>[] = [STORED_SETTINGS];
+const PREFERENCES: LocalValue<unknown>[] = [STORED_SETTINGS, SMALLEST_WEIGHTS];
 
 export async function readPreferences(reader: DatabaseReader): Promise<Backup['preferences']> {
   const preferences: Backup['preferences'] = {};

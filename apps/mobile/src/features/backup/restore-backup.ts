@@ -1,5 +1,6 @@
 import {
   type Backup,
+  calculateNextUpdatedAt,
   type CollectionName,
   planRestore,
   type RestoreStep,
@@ -7,7 +8,7 @@ import {
 } from '@hangboard/core';
 
 import type { DatabaseReader, Transaction } from '../../database/database';
-import { enqueueRecord, listRecords, putRecord, saveRecord } from '../../database/record-store';
+import { enqueueRecord, listRecords, putRecord } from '../../database/record-store';
 import { records } from '../../database/record-tables';
 import { restorePreferences } from './backup-preferences';
 import type { BackupServices } from './create-backup';
@@ -69,16 +70,18 @@ export async function restoreBackup(
   }
 }
 
+/**
+ * A record keeps its `updatedAt`, so that a newer edit on another phone wins at the next sync.
+ * Recovery is a new edit, which must win against the tombstone.
+ */
 async function writeStep(
   transaction: Transaction,
-  { collection, record, action }: RestoreStep,
+  { collection, record, action, storedUpdatedAt }: RestoreStep,
 ): Promise<void> {
-  if (action === 'recover') {
-    // Recovery is a new edit: its `updatedAt` must exceed the tombstone's on every phone.
-    await saveRecord(transaction, collection, record);
-  } else {
-    // The original `updatedAt` lets a newer edit from another phone win at the next sync.
-    await putRecord(transaction, collection, record);
-    await enqueueRecord(transaction, collection, record.id);
-  }
+  const updatedAt =
+    action === 'recover'
+      ? calculateNextUpdatedAt(transaction.nowMs, storedUpdatedAt)
+      : record.updatedAt;
+  await putRecord(transaction, collection, { ...record, updatedAt });
+  await enqueueRecord(transaction, collection, record.id);
 }

@@ -14,6 +14,7 @@ import { LegalLinks } from './legal-links';
 import { OfferCard } from './offer-card';
 import { formatBuyLabel } from './offer-labels';
 import { PaywallBenefits } from './paywall-benefits';
+import { PaywallHero } from './paywall-hero';
 import { usePurchaseActions } from './use-purchase-actions';
 
 const TIER_ORDER: PaidTier[] = ['yearly', 'weekly', 'lifetime'];
@@ -70,6 +71,7 @@ export function PaywallOffers({ currentTier }: PaywallOffersProps): ReactNode {
 
   return (
     <Screen header={<ScreenHeader leaveAction="close" actions={restoreButton} />} footer={footer}>
+      <PaywallHero />
       <Text variant="display">{currentTier ? 'Change your plan' : 'You hang. We count.'}</Text>
       <PaywallBenefits />
       {isLoading && <LoadingState message="Loading prices" />}

@@ -1,14 +1,20 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 
 import { useServices } from '../../services/services-context';
+import { useAccount } from '../account/use-account';
 import { useEntitlement } from './entitlement-query';
 
 const RETRY_INTERVAL_MS = 60_000;
 const REFRESH_INTERVAL_MS = 6 * 3_600_000;
 
-/** Checks the entitlement at launch, on foreground, on reconnection and after a store event. */
+/**
+ * Checks the entitlement at launch, on foreground, on reconnection, after a store event, and
+ * after a sign-in or sign-out. A failed check repeats, which completes an interrupted purchase.
+ */
 export function PurchaseObserver(): ReactNode {
   const { purchases } = useServices();
+  const { status, sessionId } = useAccount();
+  const checkedSessionId = useRef<string | null>(undefined);
   const { refetch } = useEntitlement({
     refetchOnMount: 'always',
     refetchOnWindowFocus: 'always',
@@ -17,6 +23,15 @@ export function PurchaseObserver(): ReactNode {
   });
 
   useEffect(() => purchases.subscribe(() => void refetch()), [purchases, refetch]);
+
+  useEffect(() => {
+    if (status === 'loading') return;
+    // The launch check already covers the first session.
+    if (checkedSessionId.current !== undefined && checkedSessionId.current !== sessionId) {
+      void refetch();
+    }
+    checkedSessionId.current = sessionId;
+  }, [status, sessionId, refetch]);
 
   return null;
 }
