@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
@@ -9,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../../ui/theme';
 import { FONTS, SPACING } from '../../ui/tokens';
+import { useSettings } from '../settings/settings';
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -22,6 +24,10 @@ const TABS: { name: string; title: string; icon: LucideIcon }[] = [
 export function TabsLayout(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { isOnboarded } = useSettings();
+
+  // Redirect waits for focus, so a share link opens its own screen first on a new install.
+  if (!isOnboarded) return <Redirect href="/onboarding" />;
   return (
     <Tabs
       screenOptions={{

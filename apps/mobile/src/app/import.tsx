@@ -1,0 +1,1 @@
+export { ImportCodeScreen as default } from '../features/sharing/import-code-screen';

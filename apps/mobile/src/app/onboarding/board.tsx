@@ -1,0 +1,1 @@
+export { OnboardingBoardScreen as default } from '../../features/onboarding/onboarding-board-screen';

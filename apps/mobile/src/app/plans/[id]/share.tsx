@@ -1,0 +1,1 @@
+export { SharePlanScreen as default } from '../../../features/sharing/share-plan-screen';

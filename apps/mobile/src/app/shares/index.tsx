@@ -1,0 +1,1 @@
+export { ShareListScreen as default } from '../../features/sharing/share-list-screen';
