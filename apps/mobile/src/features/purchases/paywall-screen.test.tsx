@@ -1,14 +1,14 @@
 import { NO_ENTITLEMENT } from '@hangboard/core';
 import { act, screen } from '@testing-library/react-native';
 
-import { flushUpdates, press, renderApp } from '../../../test/render-app';
+import { press, renderApp } from '../../../test/render-app';
 import { signIn } from '../../../test/sign-in';
 
 describe('Paywall', () => {
   it('shows three offers and selects the yearly one', async () => {
     await renderApp({ url: '/paywall' });
 
-    expect(screen.getAllByRole('radio')).toHaveLength(3);
+    expect(await screen.findAllByRole('radio')).toHaveLength(3);
     expect(screen.getByRole('radio', { name: /Yearly.*€0\.38 a week.*€19\.99/ })).toBeChecked();
   });
 
@@ -52,12 +52,12 @@ describe('Paywall', () => {
       prepare: (services) =>
         jest.spyOn(services.purchases, 'getOffers').mockRejectedValue(new Error('unavailable')),
     });
-    expect(screen.getByText("Prices aren't available")).toBeOnTheScreen();
+    expect(await screen.findByText("Prices aren't available")).toBeOnTheScreen();
     jest.mocked(purchases.getOffers).mockRestore();
 
     await press('Try again');
 
-    expect(screen.getAllByRole('radio')).toHaveLength(3);
+    expect(await screen.findAllByRole('radio')).toHaveLength(3);
   });
 
   it('closes after restoring a purchase', async () => {
@@ -106,7 +106,7 @@ describe('Purchase settings', () => {
   it('shows the tier and its renewal date', async () => {
     await renderApp({ url: '/settings', tier: 'weekly' });
 
-    expect(screen.getByText('Weekly')).toBeOnTheScreen();
+    expect(await screen.findByText('Weekly')).toBeOnTheScreen();
     expect(screen.getByText('Renews on 18 Jan 2027')).toBeOnTheScreen();
   });
 
@@ -122,7 +122,7 @@ describe('Purchase settings', () => {
       prepare: ({ purchases }) => purchases.setEntitlement(entitlement),
     });
 
-    expect(screen.getByText('Ends on 1 Mar 2027')).toBeOnTheScreen();
+    expect(await screen.findByText('Ends on 1 Mar 2027')).toBeOnTheScreen();
   });
 
   it("opens the store's subscription settings", async () => {
@@ -145,12 +145,12 @@ describe('Purchase settings', () => {
 
   it("picks up the account's purchase at sign-in", async () => {
     const services = await renderApp({ url: '/settings' });
+    await screen.findByText('Free');
     const lifetime = { tier: 'lifetime', active: true, expiresAt: null } as const;
     jest.spyOn(services.purchases, 'getPurchases').mockResolvedValue(lifetime);
 
     await act(() => signIn(services));
-    await flushUpdates();
 
-    expect(screen.getByText('Lifetime')).toBeOnTheScreen();
+    expect(await screen.findByText('Lifetime')).toBeOnTheScreen();
   });
 });
