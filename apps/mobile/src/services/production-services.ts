@@ -54,7 +54,7 @@ export async function createProductionServices(): Promise<Services> {
     notifications: createExpoNotificationService(),
     photoPicker: createExpoPhotoPickerService(),
     photoStore: createFilePhotoStore(),
-    purchases: createStorePurchaseService({ http, tokenStore, clock }),
+    purchases: createStorePurchaseService({ http, tokenStore }),
     restAlert: createExpoRestAlertService(),
     screen: createExpoScreenService(),
     shareSheet: nativeShareSheetService,
