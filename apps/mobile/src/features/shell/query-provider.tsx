@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import {
   PersistQueryClientProvider,
   type PersistQueryClientProviderProps,
@@ -9,6 +9,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { refreshQueriesOnWrite } from '../../database/database-hooks';
 import type { KeyValueStorage } from '../../services/key-value-storage';
 import { useServices } from '../../services/services-context';
+
+// The default is a timer, which delays each database result by up to a frame.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 function createPersistOptions(
   storage: KeyValueStorage,
