@@ -4,6 +4,7 @@ export { getHangHand, getMovementCommand, listHeldGrips } from './cue-text';
 export * from './cues';
 export * from './hard-session';
 export * from './max-test';
+export * from './max-test-setup';
 export * from './runner-checkpoint';
 export * from './runner-commands';
 export * from './runner-session';

@@ -1,7 +1,7 @@
 import { convertToKg, type IdGenerator, type RecordInput, type WeightUnit } from '../common';
 import type { MaxTest } from '../loads';
-import { type Exercise, EXERCISE_LIMITS, type GripPosition, type Hand } from '../plans';
-import type { WorkoutDraft } from '../workouts';
+import type { Exercise, GripPosition, Hand } from '../plans';
+import { clampAddedKg, type WorkoutDraft } from '../workouts';
 import { getHangHand, listHeldGrips } from './cue-text';
 import { changeLoad } from './runner-commands';
 import {
@@ -138,13 +138,11 @@ function calculateNextLoadKg(
   weightUnit: WeightUnit,
 ): number | undefined {
   const { phase } = state;
-  const isLift = getRunnerExercise(session, phase).exercise.movement === 'lift';
+  const { exercise } = getRunnerExercise(session, phase);
   const steps =
     LOAD_STEPS[weightUnit][getHangHand(session, phase) === 'both' ? 'twoHands' : 'oneHand'];
   const currentKg = getSetAddedKg(session, state, phase);
-  const minKg = isLift ? 0 : EXERCISE_LIMITS.addedKg.min;
-  const steppedKg = currentKg + convertToKg(steps[outcome], weightUnit);
-  const nextKg = Math.min(Math.max(steppedKg, minKg), EXERCISE_LIMITS.addedKg.max);
+  const nextKg = clampAddedKg(exercise, currentKg + convertToKg(steps[outcome], weightUnit));
   return nextKg === currentKg ? undefined : nextKg;
 }
 

@@ -1,15 +1,18 @@
 import { useRouter } from 'expo-router';
 
+import { usePaidAccess } from '../purchases/use-paid-access';
 import { useWorkoutLaunch, type WorkoutRequest } from './workout-launch-context';
 
-/** Returns the one way to start a workout. */
+/** Returns the one way to start a workout. Without paid access it starts after a purchase. */
 export function useStartWorkout(): (request: WorkoutRequest) => void {
   const router = useRouter();
+  const { requireAccess } = usePaidAccess();
   const { setRequest } = useWorkoutLaunch();
 
-  return (request) => {
-    setRequest(request);
-    // Unlike `push`, `navigate` opens one runner for a double tap.
-    router.navigate('/workout');
-  };
+  return (request) =>
+    requireAccess(() => {
+      setRequest(request);
+      // Two runners would share one checkpoint, so even a double tap must open only one.
+      router.navigate('/workout', { dangerouslySingular: true });
+    });
 }

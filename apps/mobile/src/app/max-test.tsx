@@ -1,0 +1,1 @@
+export { MaxTestScreen as default } from '../features/max-test/max-test-screen';
