@@ -4,6 +4,8 @@ import { createRequire } from 'node:module';
 import { expect, type Page } from '@playwright/test';
 import type axeCore from 'axe-core';
 
+import { withLargeText } from './large-text';
+
 declare const axe: typeof axeCore;
 
 const AXE_SOURCE = readFileSync(createRequire(import.meta.url).resolve('axe-core'), 'utf8');
@@ -45,7 +47,7 @@ async function expectNoSeriousViolations(page: Page, name: string): Promise<void
   expect.soft(violations, `accessibility of ${name}`).toEqual([]);
 }
 
-/** Writes the current state to `screenshots/NAME.VARIANT.png` for both themes and three sizes. */
+/** Writes the current state to `screenshots/NAME.VARIANT.png` in both themes, three sizes and large text. */
 export async function captureScreen(
   page: Page,
   name: string,
@@ -56,4 +58,5 @@ export async function captureScreen(
     await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
     if (process.env.SCAN_ACCESSIBILITY) await expectNoSeriousViolations(page, name);
   }
+  await withLargeText(page, () => page.screenshot({ path: `screenshots/${name}.large-text.png` }));
 }

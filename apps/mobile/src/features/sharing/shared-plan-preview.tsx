@@ -1,4 +1,9 @@
-import { calculateDurationSec, formatBoardName, type ShareSnapshot } from '@hangboard/core';
+import {
+  calculateDurationSec,
+  findExerciseGrips,
+  formatBoardName,
+  type ShareSnapshot,
+} from '@hangboard/core';
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -74,7 +79,7 @@ export function SharedPlanPreview({ code, snapshot }: SharedPlanPreviewProps): R
           {exercises.map((exercise) => (
             <Column key={exercise.id}>
               <Text variant="captionStrong">
-                {formatExerciseTitle(exercise, board?.grips ?? [])}
+                {formatExerciseTitle(exercise, findExerciseGrips(exercise, board?.grips ?? []))}
               </Text>
               <Text variant="caption" color="textMuted">
                 {formatExerciseDetails(exercise, formatters)}
