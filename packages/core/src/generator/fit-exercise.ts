@@ -16,6 +16,8 @@ interface FitInput {
   source: TargetGrip;
   option: GripOption;
   isBeginner: boolean;
+  /** False when the user may have written the note. */
+  isNoteReplaceable: boolean;
 }
 
 const HAND_CHANGE_SEC = 5;
@@ -28,9 +30,8 @@ const FEET_DOWN_NOTE =
   'Keep your feet on the floor or a chair to take weight off: this grip is too small for your full weight yet.';
 const OFF_BOARD_NOTE = 'Use a pull-up bar: this board has no grip for this exercise.';
 
-/** The notes of generated and ready-made exercises describe a hang; a user's own note stays. */
-function replaceDesignedNote(exercise: ExerciseDraft, note: string): string {
-  return exercise.targetGrip || exercise.note === '' ? note : exercise.note;
+function selectNote({ exercise, isNoteReplaceable }: FitInput, adjustedNote: string): string {
+  return isNoteReplaceable || exercise.note === '' ? adjustedNote : exercise.note;
 }
 
 function isTwoHanded(exercise: ExerciseDraft): boolean {
@@ -49,13 +50,14 @@ function isTooSmallForOneArm({ exercise, source, option }: FitInput): boolean {
   return option.depthMm < source.depthMm - DEPTH_TOLERANCE_MM;
 }
 
-function convertToNoHang({ isFeetDown, ...exercise }: ExerciseDraft): ExerciseDraft {
+function convertToNoHang(input: FitInput): ExerciseDraft {
+  const { isFeetDown, ...exercise } = input.exercise;
   const isLight = isFeetDown === true || exercise.isWarmUp === true;
   const noHang: ExerciseDraft = {
     ...exercise,
     movement: 'lift',
     addedKg: Math.max(exercise.addedKg, 0),
-    note: replaceDesignedNote(exercise, isLight ? LIGHT_NO_HANG_NOTE : WORKING_NO_HANG_NOTE),
+    note: selectNote(input, isLight ? LIGHT_NO_HANG_NOTE : WORKING_NO_HANG_NOTE),
   };
   if (!isTwoHanded(exercise)) return noHang;
   // `reps` counts both hands, so a single rep becomes one for each.
@@ -63,16 +65,16 @@ function convertToNoHang({ isFeetDown, ...exercise }: ExerciseDraft): ExerciseDr
   return { ...noHang, ...timing, handMode: 'alternating' };
 }
 
-function convertToFeetDown(exercise: ExerciseDraft): ExerciseDraft {
-  const note = replaceDesignedNote(exercise, FEET_DOWN_NOTE);
-  const feetDownExercise = { ...exercise, isFeetDown: true, addedKg: 0, note };
+function convertToFeetDown(input: FitInput): ExerciseDraft {
+  const note = selectNote(input, FEET_DOWN_NOTE);
+  const feetDownExercise = { ...input.exercise, isFeetDown: true, addedKg: 0, note };
   delete feetDownExercise.loadPercent;
   return feetDownExercise;
 }
 
-function moveOffBoard(exercise: ExerciseDraft): ExerciseDraft {
-  const note = replaceDesignedNote(exercise, OFF_BOARD_NOTE);
-  const offBoardExercise = { ...exercise, leftGripId: null, rightGripId: null, note };
+function moveOffBoard(input: FitInput): ExerciseDraft {
+  const note = selectNote(input, OFF_BOARD_NOTE);
+  const offBoardExercise = { ...input.exercise, leftGripId: null, rightGripId: null, note };
   delete offBoardExercise.targetGrip;
   return offBoardExercise;
 }
@@ -89,9 +91,9 @@ export function fitExerciseToGrip(input: FitInput): FittedExercise {
   const isTooSmall = !exercise.isFeetDown && isTooSmallForBodyWeight(input);
 
   if (movement !== 'hang' && (isUnfitForHanging || isTooSmall)) {
-    return { exercise: moveOffBoard(exercise), adjustments: ['offBoard'] };
+    return { exercise: moveOffBoard(input), adjustments: ['offBoard'] };
   }
-  if (isUnfitForHanging) return { exercise: convertToNoHang(exercise), adjustments: ['noHang'] };
-  if (isTooSmall) return { exercise: convertToFeetDown(exercise), adjustments: ['feetDown'] };
+  if (isUnfitForHanging) return { exercise: convertToNoHang(input), adjustments: ['noHang'] };
+  if (isTooSmall) return { exercise: convertToFeetDown(input), adjustments: ['feetDown'] };
   return { exercise, adjustments: [] };
 }

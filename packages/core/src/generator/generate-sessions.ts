@@ -62,7 +62,13 @@ function assignGrip(
   if (!option) return { ...exercise };
   const { leftGripId, rightGripId } = option;
   const assignedExercise = { ...exercise, leftGripId, rightGripId };
-  return fitExerciseToGrip({ exercise: assignedExercise, source, option, isBeginner }).exercise;
+  return fitExerciseToGrip({
+    exercise: assignedExercise,
+    source,
+    option,
+    isBeginner,
+    isNoteReplaceable: true,
+  }).exercise;
 }
 
 /**

@@ -111,7 +111,8 @@ describe('mapPlanToBoard', () => {
 
   it('keeps a note that the user wrote', () => {
     const to = [buildGrip({ handCount: 1 })];
-    expect(mapExercise({ to, exercise: { note: 'Slowly' } }).exercise.note).toBe('Slowly');
+    const exercise = { note: 'Slowly', targetGrip: { type: 'edge', depthMm: 20 } };
+    expect(mapExercise({ to, exercise }).exercise.note).toBe('Slowly');
   });
 
   it('moves jug pull-ups off a board that has only a small edge', () => {

@@ -84,12 +84,22 @@ function createExerciseMapper(context: MappingContext): ExerciseMapper {
     return substitution;
   }
 
-  function applySubstitution(exercise: Exercise, substitution: GripSubstitution): Exercise {
+  function applySubstitution(
+    exercise: Exercise,
+    substitution: GripSubstitution,
+    isNoteReplaceable: boolean,
+  ): Exercise {
     const { source, option, isHarder } = substitution;
     const isLoadCleared = isHarder && exercise.addedKg > 0;
     const unloadedExercise = isLoadCleared ? { ...exercise, addedKg: 0 } : exercise;
     const fitted = option
-      ? fitExerciseToGrip({ exercise: unloadedExercise, source, option, isBeginner })
+      ? fitExerciseToGrip({
+          exercise: unloadedExercise,
+          source,
+          option,
+          isBeginner,
+          isNoteReplaceable,
+        })
       : { exercise: unloadedExercise, adjustments: [] };
     const loadAdjustments: ExerciseAdjustment[] = isLoadCleared ? ['loadCleared'] : [];
     substitution.adjustments = [
@@ -109,9 +119,14 @@ function createExerciseMapper(context: MappingContext): ExerciseMapper {
       leftGripId: left?.option?.leftGripId ?? null,
       rightGripId: right?.option?.rightGripId ?? null,
     };
+    // An exercise that never had a grip still has the note that it was generated with.
+    const isNoteReplaceable = exercise.leftGripId === null && exercise.rightGripId === null;
     return [left, right]
       .filter((substitution) => substitution !== undefined)
-      .reduce(applySubstitution, movedExercise);
+      .reduce<Exercise>(
+        (current, substitution) => applySubstitution(current, substitution, isNoteReplaceable),
+        movedExercise,
+      );
   }
 
   return { mapExercise, listSubstitutions: () => [...substitutionsByKey.values()] };

@@ -1,0 +1,1 @@
+export { GeneratorScreen as default } from '../features/generator/generator-screen';

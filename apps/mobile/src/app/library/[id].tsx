@@ -1,0 +1,1 @@
+export { LibraryEntryScreen as default } from '../../features/library/library-entry-screen';

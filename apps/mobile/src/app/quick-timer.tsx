@@ -1,0 +1,1 @@
+export { QuickTimerScreen as default } from '../features/quick-timer/quick-timer-screen';

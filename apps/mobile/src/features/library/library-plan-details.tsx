@@ -1,0 +1,99 @@
+import {
+  expandLibraryPlan,
+  type GripChoices,
+  type LibraryPlan,
+  listWeekSessions,
+  mapPlanToBoard,
+} from '@hangboard/core';
+import Download from 'lucide-react-native/icons/download';
+import Moon from 'lucide-react-native/icons/moon';
+import { type ReactNode, useMemo, useState } from 'react';
+
+import { useServices } from '../../services/services-context';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { ChipGroup } from '../../ui/chip-group';
+import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { SectionHeader } from '../../ui/section-header';
+import { Stat, StatRow } from '../../ui/stat';
+import { SubstitutionList } from '../board-mapping/substitution-list';
+import { useConfirmMissingGrips } from '../board-mapping/use-confirm-missing-grips';
+import type { Board } from '../boards/board-queries';
+import { BoardHeading, EntryCaution, EntryCredit, EntryHeading } from './entry-sections';
+import { LoadPercentNote } from './load-percent-note';
+import { SessionPreview } from './session-preview';
+import { useGetPlan } from './use-get-plan';
+
+interface LibraryPlanDetailsProps {
+  entry: LibraryPlan;
+  board: Board;
+}
+
+export function LibraryPlanDetails({ entry, board }: LibraryPlanDetailsProps): ReactNode {
+  const { clock, createId } = useServices();
+  const { getPlan, isBusy } = useGetPlan();
+  const [week, setWeek] = useState(1);
+  const [choices, setChoices] = useState<GripChoices>({});
+  const [unmappedPlan] = useState(() => {
+    const createdAt = new Date(clock.getNowMs()).toISOString();
+    return expandLibraryPlan(entry, { boardId: board.id, createdAt, createId });
+  });
+  const { plan, substitutions } = useMemo(
+    () => mapPlanToBoard({ plan: unmappedPlan, fromGrips: [], toBoard: board, choices }),
+    [unmappedPlan, board, choices],
+  );
+  const confirmMissingGrips = useConfirmMissingGrips(substitutions);
+  const sessions = listWeekSessions(plan, week);
+
+  return (
+    <Screen
+      header={<ScreenHeader />}
+      footer={
+        <Button
+          icon={Download}
+          label="Get plan"
+          isLoading={isBusy}
+          onPress={() => confirmMissingGrips(() => getPlan(plan))}
+        />
+      }
+    >
+      <EntryHeading entry={entry} />
+      <Card>
+        <StatRow>
+          <Stat value={String(plan.weeks)} label="Weeks" />
+          <Stat value={String(plan.sessionsPerWeek)} label="Days a week" />
+          <Stat value={String(plan.sessions.length)} label="Sessions" />
+        </StatRow>
+      </Card>
+      <EntryCaution entry={entry} />
+      <SectionHeader title={`Week ${week}`} />
+      <ChipGroup
+        isScrollable
+        label="Week"
+        options={Array.from({ length: plan.weeks }, (_, i) => ({
+          value: i + 1,
+          label: String(i + 1),
+        }))}
+        value={week}
+        onChange={setWeek}
+      />
+      {sessions.length === 0 && (
+        <Banner icon={Moon} title="Rest week" message="No hangboard. Easy climbing is fine." />
+      )}
+      {sessions.map(({ id, title, exercises }) => (
+        <SessionPreview key={id} title={title} exercises={exercises} board={board} />
+      ))}
+      <LoadPercentNote exercises={plan.sessions.flatMap((session) => session.exercises)} />
+      <BoardHeading board={board} />
+      <SubstitutionList
+        board={board}
+        substitutions={substitutions}
+        choices={choices}
+        onChange={setChoices}
+      />
+      <EntryCredit entry={entry} />
+    </Screen>
+  );
+}
