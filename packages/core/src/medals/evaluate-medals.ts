@@ -23,13 +23,27 @@ export function evaluateMedals(
   });
 }
 
+/** Returns the earned medals, newest first. */
+export function listEarnedMedals(medals: readonly Medal[]): Medal[] {
+  return medals
+    .filter(({ earnedAt }) => earnedAt !== null)
+    .sort((first, second) => Date.parse(second.earnedAt ?? '') - Date.parse(first.earnedAt ?? ''));
+}
+
+/** Returns the locked medals, the one nearest to its threshold first. */
+export function listLockedMedals(medals: readonly Medal[]): Medal[] {
+  return medals
+    .filter(({ earnedAt }) => earnedAt === null)
+    .sort((first, second) => second.progress / second.threshold - first.progress / first.threshold);
+}
+
 /** Returns the locked medals whose condition is met. */
 export function listDueMedals(medals: readonly Medal[]): Medal[] {
-  return medals.filter((medal) => medal.earnedAt === null && medal.progress === medal.threshold);
+  return listLockedMedals(medals).filter(({ progress, threshold }) => progress === threshold);
 }
 
 /** Returns the metrics that a locked medal still depends on. */
 export function listLockedMetrics(earnedMedals: readonly EarnedMedal[]): MedalMetric[] {
-  const lockedMedals = evaluateMedals(earnedMedals).filter(({ earnedAt }) => earnedAt === null);
+  const lockedMedals = listLockedMedals(evaluateMedals(earnedMedals));
   return [...new Set(lockedMedals.map(({ metric }) => metric))];
 }

@@ -12,7 +12,6 @@ import {
   hasSameWeekdays,
   isHabitPaused,
   isTargetDay,
-  isValidRecord,
   listSchedulePeriods,
   listVisibleHabits,
   swapWithNextHabit,
@@ -22,20 +21,18 @@ import { eq } from 'drizzle-orm';
 
 import { checkInMonths } from '../../database/check-in-tables';
 import type { DatabaseReader, Transaction } from '../../database/database';
-import { parseJson } from '../../database/parse-json';
-import { deleteRecord, findRecord, saveRecord } from '../../database/record-store';
-import { records } from '../../database/record-tables';
+import {
+  deleteRecord,
+  findRecord,
+  listRecordsWithTombstones,
+  saveRecord,
+} from '../../database/record-store';
 
 export const HABIT_TOPICS = ['habits', 'checkIns'];
 
 /** Returns the habits in display order, including the default train habit. */
-export async function listHabits({ orm }: DatabaseReader): Promise<HabitDraft[]> {
-  const rows = await orm
-    .select({ body: records.body })
-    .from(records)
-    .where(eq(records.collection, 'habits'));
-  const bodies = rows.map((row) => parseJson(row.body));
-  return listVisibleHabits(bodies.filter((body) => isValidRecord('habits', body)));
+export async function listHabits(reader: DatabaseReader): Promise<HabitDraft[]> {
+  return listVisibleHabits(await listRecordsWithTombstones(reader, 'habits'));
 }
 
 export async function findHabit(reader: DatabaseReader, id: string): Promise<HabitDraft | null> {

@@ -1,0 +1,1 @@
+export { HabitDetailScreen as default } from '../../../features/habits/habit-detail-screen';

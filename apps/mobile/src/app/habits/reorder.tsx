@@ -1,0 +1,1 @@
+export { ReorderHabitsScreen as default } from '../../features/habits/reorder-habits-screen';
