@@ -75,6 +75,16 @@ export function isReadableRecord(collection: string, record: unknown): boolean {
   return COLLECTION_NAMES.some((name) => name === collection && isValidRecord(name, record));
 }
 
+/** `record` must be valid for `collection`. */
+async function replaceDerivedRows(
+  transaction: Transaction,
+  collection: string,
+  record: SyncedRecord,
+): Promise<void> {
+  if (collection === 'workouts') await replaceWorkoutRows(transaction, record as Workout);
+  if (collection === 'checkIns') await replaceCheckInRow(transaction, record as CheckIn);
+}
+
 /**
  * Writes `record` unchanged, with the rows derived from it, and without an outbox entry.
  * Without `serverVersion`, the stored one stays.
@@ -86,6 +96,11 @@ export async function putRecord(
   serverVersion?: string | null,
 ): Promise<void> {
   const isUnreadable = !isReadableRecord(collection, record);
+  if (isUnreadable && (collection === 'workouts' || collection === 'checkIns')) {
+    const replaced = await findRecord(transaction, collection, record.id);
+    if (replaced) await replaceDerivedRows(transaction, collection, { ...replaced, deleted: true });
+  }
+
   const columns = {
     updatedAt: record.updatedAt,
     deleted: record.deleted,
@@ -98,10 +113,7 @@ export async function putRecord(
     .values({ collection, id: record.id, ...columns })
     .onConflictDoUpdate({ target: [records.collection, records.id], set: columns });
 
-  // Like a tombstone, an unreadable record has no derived rows.
-  const rowSource = isUnreadable ? { ...record, deleted: true } : record;
-  if (collection === 'workouts') await replaceWorkoutRows(transaction, rowSource as Workout);
-  if (collection === 'checkIns') await replaceCheckInRow(transaction, rowSource as CheckIn);
+  if (!isUnreadable) await replaceDerivedRows(transaction, collection, record);
   transaction.markChanged(collection);
 }
 

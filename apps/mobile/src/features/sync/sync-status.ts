@@ -1,0 +1,51 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
+
+import type { DatabaseReader } from '../../database/database';
+import { useDatabaseQuery } from '../../database/database-hooks';
+import { IS_UNREADABLE, outbox, records } from '../../database/record-tables';
+import { JOINS_RECORD } from './outbox';
+import { readSyncState, SYNC_STATE } from './sync-state';
+
+const MAX_LISTED_REJECTION_COUNT = 3;
+
+export interface RejectedRecord {
+  collection: string;
+  /** The record's name, title or date, if it has one. */
+  label: string | null;
+  message: string | null;
+}
+
+export interface SyncStatus {
+  lastSyncedAtMs: number | null;
+  pendingCount: number;
+  rejectedCount: number;
+  firstRejectedRecords: RejectedRecord[];
+  unreadableCount: number;
+}
+
+export async function readSyncStatus(reader: DatabaseReader): Promise<SyncStatus> {
+  const { orm } = reader;
+  const isRejected = isNotNull(outbox.rejectionMessage);
+  const label = sql<string | null>`coalesce(body ->> 'name', body ->> 'title', body ->> 'date')`;
+  return {
+    lastSyncedAtMs: (await readSyncState(reader)).lastSyncedAtMs ?? null,
+    pendingCount: await orm.$count(outbox, isNull(outbox.rejectionMessage)),
+    rejectedCount: await orm.$count(outbox, isRejected),
+    firstRejectedRecords: await orm
+      .select({ collection: outbox.collection, label, message: outbox.rejectionMessage })
+      .from(outbox)
+      .innerJoin(records, JOINS_RECORD)
+      .where(isRejected)
+      .limit(MAX_LISTED_REJECTION_COUNT),
+    unreadableCount: await orm.$count(records, IS_UNREADABLE),
+  };
+}
+
+export function useSyncStatus(): UseQueryResult<SyncStatus> {
+  return useDatabaseQuery({
+    queryKey: ['syncStatus'],
+    topics: ['outbox', SYNC_STATE.key],
+    read: readSyncStatus,
+  });
+}
