@@ -1,10 +1,9 @@
 import type { AccountSession } from '@hangboard/core';
 
 import { clearLocalValue, readLocalValue, writeLocalValue } from '../../database/local-values';
-import { listRecordsWithTombstones } from '../../database/record-store';
 import type { Services } from '../../services/services';
 import { restartSync } from '../sync/sync-state';
-import { archiveRecords, clearRecords, restoreArchivedRecords } from './account-records';
+import { archiveRecords, eraseRecords, restoreArchivedRecords } from './account-records';
 import { runWithSession, STORED_ACCOUNT } from './account-state';
 
 type AccountServices = Pick<
@@ -57,15 +56,14 @@ export async function deleteAccount(
   const { api, database, photoStore, tokenStore } = services;
   await runWithSession(services, ({ token }) => api.deleteAccount(token));
 
-  const erasedBoards = await database.write(async (transaction) => {
-    const boards = keepsRecords ? [] : await listRecordsWithTombstones(transaction, 'boards');
-    if (!keepsRecords) await clearRecords(transaction);
+  const erasedFileNames = await database.write(async (transaction) => {
+    const fileNames = keepsRecords ? [] : await eraseRecords(transaction);
     await restartSync(transaction);
     await clearLocalValue(transaction, STORED_ACCOUNT);
-    return boards;
+    return fileNames;
   });
   await tokenStore.clearToken();
-  for (const { photoFileName } of erasedBoards) await photoStore.deletePhoto(photoFileName);
+  for (const fileName of erasedFileNames) await photoStore.deletePhoto(fileName);
 }
 
 /** iOS keeps the keychain after an uninstall, so a new install can find an old token. */

@@ -3,16 +3,28 @@ import { eq, sql } from 'drizzle-orm';
 
 import { checkInMonths } from '../../database/check-in-tables';
 import type { Transaction } from '../../database/database';
-import { putRecord } from '../../database/record-store';
+import { readLocalValue } from '../../database/local-values';
+import { listRecordsWithTombstones, putRecord } from '../../database/record-store';
 import { archivedRecords, outbox, records } from '../../database/record-tables';
 import { workouts, workoutSets } from '../../database/workout-tables';
+import { deleteDraft, DRAFT_INDEX } from '../plan-editor/draft-store';
 
 /** Removes every record from this phone, without tombstones. */
-export async function clearRecords(transaction: Transaction): Promise<void> {
+async function clearRecords(transaction: Transaction): Promise<void> {
   for (const table of [records, outbox, workouts, workoutSets, checkInMonths]) {
     await transaction.orm.delete(table);
   }
   for (const topic of [...COLLECTION_NAMES, 'outbox']) transaction.markChanged(topic);
+}
+
+/** Also erases the plan drafts. Returns the names of the photo files, for the caller to delete. */
+export async function eraseRecords(transaction: Transaction): Promise<string[]> {
+  const boards = await listRecordsWithTombstones(transaction, 'boards');
+  for (const { planId } of (await readLocalValue(transaction, DRAFT_INDEX)) ?? []) {
+    await deleteDraft(transaction, planId);
+  }
+  await clearRecords(transaction);
+  return boards.map(({ photoFileName }) => photoFileName);
 }
 
 /** Moves every record out of the app's view, until `ownerEmail` signs in again. */

@@ -25,8 +25,12 @@ export function CodeField({ value, error, onChange }: CodeFieldProps): ReactNode
 
   function handleChangeText(text: string): void {
     // A code that is pasted or autofilled after some typed digits replaces them.
-    const addedDigits = (text.startsWith(value) ? text.slice(value.length) : text).replace(/\D/g, '');
-    const digits = addedDigits.length >= SIGN_IN_CODE_LENGTH ? addedDigits : text.replace(/\D/g, '');
+    const addedDigits = (text.startsWith(value) ? text.slice(value.length) : text).replace(
+      /\D/g,
+      '',
+    );
+    const digits =
+      addedDigits.length >= SIGN_IN_CODE_LENGTH ? addedDigits : text.replace(/\D/g, '');
     onChange(digits.slice(0, SIGN_IN_CODE_LENGTH));
   }
 

@@ -19,7 +19,9 @@ export function SignInScreen(): ReactNode {
 
   if (account.status === 'loading') return <Screen header={<ScreenHeader />} />;
   if (!sentCode || isEditingEmail) {
-    return <EmailStep initialEmail={sentCode?.email ?? account.email ?? ''} onSent={showCodeStep} />;
+    return (
+      <EmailStep initialEmail={sentCode?.email ?? account.email ?? ''} onSent={showCodeStep} />
+    );
   }
   return (
     <CodeStep

@@ -35,7 +35,10 @@ export function useConfirmSignOut(): () => void {
   return () => mutate();
 }
 
-export function useConfirmDeletion(): { confirmDeletion: () => Promise<void>; isDeleting: boolean } {
+export function useConfirmDeletion(): {
+  confirmDeletion: () => Promise<void>;
+  isDeleting: boolean;
+} {
   const services = useServices();
   const { askChoice, showMessage } = useDialogs();
   const showToast = useShowToast();

@@ -60,7 +60,8 @@ function useSignInPrompt(canInterrupt: boolean): void {
     hasAsked.current = true;
     void askConfirmation({
       title: 'Sign in again',
-      message: 'You’ve been signed out. Your training is safe on this phone, and syncs once you sign in.',
+      message:
+        'You’ve been signed out. Your training is safe on this phone, and syncs once you sign in.',
       confirmLabel: 'Sign in',
       cancelLabel: 'Later',
     }).then((isConfirmed) => isConfirmed && router.navigate('/sign-in'));

@@ -43,9 +43,7 @@ export async function downloadMissingPhotos(context: SyncContext): Promise<void>
       await photoStore.writePhoto(photoFileName, await api.downloadPhoto(token, photoFileName));
     } catch (error) {
       // The phone that made the board had lost the file. The board still works without it.
-      if (hasHttpStatus(error, 404)) continue;
-      throw error;
+      if (!hasHttpStatus(error, 404)) throw error;
     }
-    await write((transaction) => Promise.resolve(transaction.markChanged('boards')));
   }
 }
