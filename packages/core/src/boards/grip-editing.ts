@@ -105,14 +105,3 @@ export function setGripSide(grips: Grip[], gripId: string, side: Grip['side']): 
     .sort((a, b) => getMirrorDistance(a) - getMirrorDistance(b));
   return mergeGrip(grips, gripId, { side, handCount: 1, number: (mirrorGrip ?? grip).number });
 }
-
-/** Returns `grips` positioned on the part `area` of their image, given in fractions of that image. */
-export function cropGrips(
-  grips: Grip[],
-  area: GripPoint & { width: number; height: number },
-): Grip[] {
-  return grips.map((grip) => ({
-    ...grip,
-    ...clampPoint({ x: (grip.x - area.x) / area.width, y: (grip.y - area.y) / area.height }),
-  }));
-}

@@ -1,4 +1,6 @@
-import { formatGrip, type Grip } from '@hangboard/core';
+import { formatGrip, type Grip, type GripType } from '@hangboard/core';
+
+import type { Board } from './board-queries';
 
 /** "Grip 10, left, 20 mm edge" */
 export function formatGripLabel(grip: Grip): string {
@@ -17,8 +19,34 @@ export function listDistinctGrips<ListedGrip extends Grip>(
 
 /** Says which hands the grips that share the number of `grip` are for. */
 export function formatGripHands(grip: Grip, grips: readonly Grip[]): string {
-  if (grips.filter(({ number }) => number === grip.number).length > 1) return 'Left and right';
+  if (listPairGripIds(grip, grips).length > 1) return 'Left and right';
   if (grip.side === 'left') return 'Left hand';
   if (grip.side === 'right') return 'Right hand';
   return grip.handCount === 2 ? 'Both hands' : 'One hand';
+}
+
+export const GRIP_TYPE_LABELS: Record<GripType, string> = {
+  edge: 'Edge',
+  pocket: 'Pocket',
+  sloper: 'Sloper',
+  jug: 'Jug',
+  pinch: 'Pinch',
+};
+
+/** Returns the ids of `grip` and of its counterpart. */
+export function listPairGripIds(grip: Grip, grips: readonly Grip[]): string[] {
+  return grips.filter(({ number }) => number === grip.number).map(({ id }) => id);
+}
+
+/** "Left and right · 4 fingers": what `formatGrip` leaves out. */
+export function formatGripFacts(grip: Board['grips'][number], grips: readonly Grip[]): string {
+  const hasDepth = grip.type === 'edge' || grip.type === 'pocket';
+  return [
+    formatGripHands(grip, grips),
+    grip.fingerCount === 4 && '4 fingers',
+    'angleDeg' in grip && grip.angleDeg !== null && `${grip.angleDeg}°`,
+    hasDepth && grip.depthMm === null && 'Depth not set',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -1,0 +1,1 @@
+export { BoardDetailsScreen as default } from '../../../features/boards/board-details-screen';

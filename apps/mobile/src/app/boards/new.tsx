@@ -1,0 +1,1 @@
+export { BoardEditorScreen as default } from '../../features/boards/editor/board-editor-screen';
