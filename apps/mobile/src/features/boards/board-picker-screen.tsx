@@ -11,7 +11,7 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { BoardList } from './board-list';
 import { setDefaultBoard, useDefaultBoard } from './board-queries';
 
-export function BoardPickerScreen(): ReactNode {
+export function BoardPickerScreen({ footer }: { footer?: ReactNode }): ReactNode {
   const router = useRouter();
   const { haptics } = useServices();
   const defaultBoardQuery = useDefaultBoard();
@@ -28,6 +28,7 @@ export function BoardPickerScreen(): ReactNode {
   return (
     <Screen
       isScrollable={false}
+      footer={footer}
       header={<ScreenHeader title="Choose your board" actions={addButton} />}
     >
       <QueryState query={defaultBoardQuery}>

@@ -9,7 +9,7 @@ import { findRecord, listRecords } from '../../database/record-store';
 
 export type Board = (BuiltInBoard & { isBuiltIn: true }) | (CustomBoard & { isBuiltIn: false });
 
-const DEFAULT_BOARD_ID: LocalValue<string> = { key: 'defaultBoardId', schema: idSchema };
+export const DEFAULT_BOARD_ID: LocalValue<string> = { key: 'defaultBoardId', schema: idSchema };
 
 /** The topics of a query that calls `findBoard`. */
 export const BOARD_TOPICS = ['boards', 'boardMeasurements'];
