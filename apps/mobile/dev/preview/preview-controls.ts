@@ -1,5 +1,7 @@
+import type { CollectionName } from '@hangboard/core';
 import { router } from 'expo-router';
 
+import { listRecords } from '../../src/database/record-store';
 import type { DevServices } from '../dev-services';
 import { type Seed, seedApp } from '../seed-app';
 
@@ -7,6 +9,7 @@ import { type Seed, seedApp } from '../seed-app';
 export interface PreviewControls {
   loadServices: () => Promise<DevServices>;
   seedApp: (seed: Seed) => Promise<void>;
+  listRecords: (collection: CollectionName) => Promise<unknown[]>;
   navigate: (path: string) => void;
 }
 
@@ -18,6 +21,7 @@ export function exposePreviewControls(loadServices: () => Promise<DevServices>):
   globalThis.previewControls = {
     loadServices,
     seedApp: async (seed) => seedApp(await loadServices(), seed),
+    listRecords: async (collection) => listRecords((await loadServices()).database, collection),
     navigate: (path) => router.navigate(path),
   };
 }

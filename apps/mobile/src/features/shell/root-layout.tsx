@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
 import { useActiveColorScheme, useColors } from '../../ui/theme';
+import { PhotoCleanup } from '../boards/photo-cleanup';
 import { MedalObserver } from '../medals/medal-observer';
 import { PurchaseObserver } from '../purchases/purchase-observer';
 import { ReminderObserver } from '../reminders/reminder-observer';
@@ -40,6 +41,7 @@ export function RootLayout(): ReactNode {
       <MedalObserver />
       <ReminderObserver />
       <WidgetObserver />
+      <PhotoCleanup />
     </AppProviders>
   );
 }
