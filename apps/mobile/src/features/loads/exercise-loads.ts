@@ -37,7 +37,7 @@ export interface ExerciseLoads {
   loads: ExerciseLoad[];
 }
 
-interface ExerciseLoadsInput {
+export interface ExerciseLoadsInput {
   exercises: readonly Exercise[];
   boardId: string | null;
   date: string;

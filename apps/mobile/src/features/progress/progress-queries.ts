@@ -4,8 +4,12 @@ import {
   createWeekBuckets,
   type DateBuckets,
   type DateRange,
+  formatSeriesKey,
+  type Hand,
   listWeeklyHangTimes,
+  parseSeriesKey,
   type ProgressRange,
+  type StrengthSeries,
   type WeeklyHangTime,
 } from '@hangboard/core';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
@@ -25,6 +29,18 @@ export interface StrengthPoint {
   /** In kg for `totalLoad`. */
   value: number;
   addedKg: number;
+}
+
+export interface StrengthTrendData {
+  series: StrengthSeries;
+  metric: StrengthMetric;
+  points: StrengthPoint[];
+}
+
+export interface HandComparisonPoint {
+  date: string;
+  leftKg: number;
+  rightKg: number;
 }
 
 export interface ProgressOverview {
@@ -136,10 +152,40 @@ export function useProgressOverview(range: ProgressRange): UseQueryResult<Progre
   });
 }
 
-export function useStrengthPoints(input: StrengthInput): UseQueryResult<StrengthPoint[]> {
+/** The data names its own series and metric, because it stays while the next input loads. */
+export function useStrengthTrend(input: StrengthInput): UseQueryResult<StrengthTrendData> {
   return useDatabaseQuery({
-    queryKey: ['strengthPoints', input],
+    queryKey: ['strengthTrend', input],
     topics: ['workouts'],
-    read: (reader) => listStrengthPoints(reader, input),
+    read: async (reader) => ({
+      series: parseSeriesKey(input.seriesKey),
+      metric: input.metric,
+      points: await listStrengthPoints(reader, input),
+    }),
+    enabled: input.seriesKey !== '',
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Returns the total loads of the periods in which both hands were trained in `series`. */
+export function useHandComparison(
+  series: StrengthSeries,
+  dateRange: DateRange,
+): UseQueryResult<HandComparisonPoint[]> {
+  return useDatabaseQuery({
+    queryKey: ['handComparison', series, dateRange],
+    topics: ['workouts'],
+    async read(reader) {
+      const listHandPoints = (hand: Hand): Promise<StrengthPoint[]> => {
+        const seriesKey = formatSeriesKey({ ...series, hand });
+        return listStrengthPoints(reader, { seriesKey, metric: 'totalLoad', dateRange });
+      };
+      const rightPoints = await listHandPoints('right');
+      return (await listHandPoints('left')).flatMap((left) => {
+        const right = rightPoints.find(({ bucketIndex }) => bucketIndex === left.bucketIndex);
+        return right ? [{ date: left.date, leftKg: left.value, rightKg: right.value }] : [];
+      });
+    },
+    placeholderData: keepPreviousData,
   });
 }

@@ -1,0 +1,1 @@
+export { BodyWeightScreen as default } from '../features/loads/body-weight-screen';

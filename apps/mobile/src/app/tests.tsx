@@ -1,0 +1,1 @@
+export { MaxTestsScreen as default } from '../features/loads/max-tests-screen';

@@ -1,0 +1,116 @@
+import type { AxisScale } from '@hangboard/core';
+import { type ReactNode, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LineChartPropsType, yAxisSides } from 'react-native-gifted-charts';
+
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { FONTS, MAX_FONT_SCALES, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
+
+const PLOT_HEIGHT = 130;
+const VALUE_LABEL_WIDTH = 30;
+const CARD_INSET = SCREEN_MARGIN + SPACING.lg;
+
+/** The props that the line and the bar chart share. */
+type AxisProps = Pick<
+  LineChartPropsType,
+  | 'width'
+  | 'height'
+  | 'maxValue'
+  | 'stepValue'
+  | 'noOfSections'
+  | 'yAxisLabelTexts'
+  | 'yAxisSide'
+  | 'yAxisLabelWidth'
+  | 'yAxisTextStyle'
+  | 'yAxisThickness'
+  | 'xAxisColor'
+  | 'xAxisLabelsHeight'
+  | 'rulesColor'
+  | 'rulesType'
+  | 'disableScroll'
+> & { width: number };
+
+interface ChartFrameProps {
+  /** What a screen reader says in place of the chart. */
+  summary: string;
+  scale: AxisScale;
+  /** Spread evenly below the chart. */
+  dateLabels: readonly string[];
+  /** Receives the touch position from 0 to 1 across the plot, or null when a scroll takes over. */
+  onTouch: (fraction: number | null) => void;
+  children: (axisProps: AxisProps) => ReactNode;
+}
+
+/** Gives a chart its size, axes, touch handling and text alternative. */
+export function ChartFrame({
+  summary,
+  scale: { min, step, sectionCount },
+  dateLabels,
+  onTouch,
+  children,
+}: ChartFrameProps): ReactNode {
+  const colors = useColors();
+  const windowWidth = useWindowDimensions().width;
+  const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
+  const plotWidth = (measuredWidth ?? windowWidth - 2 * CARD_INSET) - VALUE_LABEL_WIDTH;
+
+  function reportTouch({ nativeEvent }: GestureResponderEvent): void {
+    onTouch(Math.min(1, Math.max(0, nativeEvent.locationX / plotWidth)));
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width || null)}
+      // The library's own pointer never releases the touch, which would block the page's scrolling.
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={reportTouch}
+      onResponderMove={reportTouch}
+      onResponderTerminate={() => onTouch(null)}
+    >
+      <View aria-hidden style={styles.plot}>
+        {children({
+          width: plotWidth,
+          height: PLOT_HEIGHT,
+          maxValue: step * sectionCount,
+          stepValue: step,
+          noOfSections: sectionCount,
+          yAxisLabelTexts: Array.from({ length: sectionCount + 1 }, (_, index) =>
+            String(min + index * step),
+          ),
+          yAxisSide: yAxisSides.RIGHT,
+          yAxisLabelWidth: VALUE_LABEL_WIDTH,
+          yAxisTextStyle: [styles.label, { color: colors.textMuted }],
+          yAxisThickness: 0,
+          xAxisColor: colors.border,
+          xAxisLabelsHeight: 0,
+          rulesColor: colors.border,
+          rulesType: 'solid',
+          disableScroll: true,
+        })}
+      </View>
+      <Row justify={dateLabels.length > 1 ? 'space-between' : 'center'} style={styles.dateLabels}>
+        {dateLabels.map((label, index) => (
+          <Text
+            key={index}
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.condensed}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { pointerEvents: 'none', overflow: 'hidden' },
+  dateLabels: { pointerEvents: 'none', marginRight: VALUE_LABEL_WIDTH },
+  label: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
+});
