@@ -1,0 +1,123 @@
+import { buildPlan, buildWorkout } from '@hangboard/core/testing';
+import { expect, it } from 'vitest';
+
+import { workouts } from '../../../mobile/src/database/workout-tables';
+import { deleteAccount } from '../../../mobile/src/features/account/account-actions';
+import { SignInRequiredError } from '../../../mobile/src/features/account/account-state';
+import { createTestEmail } from '../test-server';
+import { runInFlight, startSyncServer } from './sync-fixture';
+
+async function setUpPhone() {
+  const server = await startSyncServer();
+  const email = createTestEmail();
+  const phone = await server.addPhone(email);
+  const signInAs = async (address) => phone.signIn(await server.openSession(address));
+
+  async function listServerRecords(address, collection) {
+    const newPhone = await server.addPhone(address);
+    await newPhone.sync();
+    return newPhone.list(collection);
+  }
+  return { server, email, otherEmail: createTestEmail(), phone, signInAs, listServerRecords };
+}
+
+it('adds the records made before sign-in to the account', async () => {
+  const { server, email, listServerRecords } = await setUpPhone();
+  const phone = await server.addPhone();
+  const workout = await phone.save('workouts', buildWorkout());
+
+  await phone.signIn(await server.openSession(email));
+  await phone.sync();
+
+  expect(await listServerRecords(email, 'workouts')).toEqual([workout]);
+});
+
+it('uploads an unsynced change after sign-out and a new sign-in', async () => {
+  const { email, phone, signInAs, listServerRecords } = await setUpPhone();
+  const workout = await phone.save('workouts', buildWorkout());
+
+  await phone.signOut();
+  await signInAs(email);
+  await phone.sync();
+
+  expect(await listServerRecords(email, 'workouts')).toEqual([workout]);
+});
+
+it('keeps the queue through a 401', async () => {
+  const { email, phone, signInAs, listServerRecords } = await setUpPhone();
+  const workout = await phone.save('workouts', buildWorkout());
+  await phone.services.tokenStore.writeToken('revoked');
+  await expect(phone.sync()).rejects.toThrow(SignInRequiredError);
+
+  await signInAs(email);
+  await phone.sync();
+
+  expect(await listServerRecords(email, 'workouts')).toEqual([workout]);
+});
+
+it('uploads nothing of the previous account to another one', async () => {
+  const { otherEmail, phone, signInAs, listServerRecords } = await setUpPhone();
+  await phone.save('workouts', buildWorkout());
+
+  await signInAs(otherEmail);
+  await phone.sync();
+
+  expect(await listServerRecords(otherEmail, 'workouts')).toEqual([]);
+});
+
+it('shows no history of the previous account', async () => {
+  const { otherEmail, phone, signInAs } = await setUpPhone();
+  await phone.save('workouts', buildWorkout());
+
+  await signInAs(otherEmail);
+
+  expect(await phone.services.database.orm.$count(workouts)).toBe(0);
+});
+
+it('uploads the unsynced changes of an account when it returns', async () => {
+  const { email, otherEmail, phone, signInAs, listServerRecords } = await setUpPhone();
+  const workout = await phone.save('workouts', buildWorkout());
+  await signInAs(otherEmail);
+  await phone.save('workouts', buildWorkout());
+
+  await signInAs(email);
+  await phone.sync();
+
+  expect(await listServerRecords(email, 'workouts')).toEqual([workout]);
+});
+
+it('discards a response that arrives after an account switch', async () => {
+  const { server, email, otherEmail, phone, signInAs } = await setUpPhone();
+  const otherPhone = await server.addPhone(email);
+  await otherPhone.save('plans', buildPlan());
+  await otherPhone.sync();
+
+  const sync = phone.sync(runInFlight('GET', () => signInAs(otherEmail)));
+
+  await expect(sync).rejects.toThrow(SignInRequiredError);
+  expect(await phone.list('plans')).toEqual([]);
+});
+
+it('adds the records kept from a deleted account to the next one', async () => {
+  const { otherEmail, phone, signInAs, listServerRecords } = await setUpPhone();
+  const workout = await phone.save('workouts', buildWorkout());
+  await phone.sync();
+
+  await deleteAccount(phone.services, { keepsRecords: true });
+  await signInAs(otherEmail);
+  await phone.sync();
+
+  expect(await listServerRecords(otherEmail, 'workouts')).toEqual([workout]);
+});
+
+it('uploads everything again after the account was deleted elsewhere and created anew', async () => {
+  const { server, email, phone, signInAs, listServerRecords } = await setUpPhone();
+  const workout = await phone.save('workouts', buildWorkout());
+  await phone.sync();
+  await (await server.signIn(email)).request({ method: 'DELETE', url: '/account' });
+
+  await signInAs(email);
+  await phone.sync();
+
+  expect(await listServerRecords(email, 'workouts')).toEqual([workout]);
+});
