@@ -1,5 +1,5 @@
 import type { IdGenerator } from '../common';
-import { getAddedKgRange } from '../loads';
+import { getAddedKgRange } from '../workouts';
 import { type Exercise, listWeekNumbers, listWeekSessions, type PlanDraft } from '../plans';
 import { rebuildWeeks } from './session-edits';
 

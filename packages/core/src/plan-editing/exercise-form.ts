@@ -1,4 +1,4 @@
-import { getAddedKgRange } from '../loads';
+import { getAddedKgRange } from '../workouts';
 import { type Exercise, type ExerciseKind, exerciseSchema } from '../plans';
 import { type ExerciseTiming, isCountedMovement } from '../timeline';
 
