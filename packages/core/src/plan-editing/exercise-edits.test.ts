@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildExercise, buildPlan, buildSession, createTestId } from '../../test/builders';
-import type { PlanDraft } from '../plans';
-import { duplicateExercise, moveExercise, putExercise, removeExercise } from './exercise-edits';
+import { type PlanDraft, planDraftSchema } from '../plans';
+import { appendExercises, duplicateExercise, moveExercise, putExercise, removeExercise } from './exercise-edits';
 
 const first = buildExercise({ note: 'first' });
 const second = buildExercise({ note: 'second' });
@@ -52,5 +52,24 @@ describe('exercise edits', () => {
     });
     const fullPlan = buildPlan({ sessions: [fullSession] });
     expect(() => putExercise(fullPlan, fullSession.id, first)).toThrow('exceeds 50 exercises');
+  });
+});
+
+describe('appendExercises', () => {
+  const source = { title: 'Max hangs', exercises: [first] };
+
+  it('appends copies with new ids', () => {
+    const editedPlan = appendExercises(plan, { sessionId: session.id, source }, createTestId);
+    expect(listNotes(planDraftSchema.parse(editedPlan))).toEqual(['first', 'second', 'first']);
+  });
+
+  it.each([
+    ['takes the title of the source after only a warm-up', true, 'Max hangs'],
+    ['keeps the title of a session that has work', false, 'Repeaters'],
+  ])('%s', (_, isWarmUp, expectedTitle) => {
+    const target = buildSession({ exercises: [buildExercise({ isWarmUp })] });
+    const targetPlan = buildPlan({ sessions: [target] });
+    const editedPlan = appendExercises(targetPlan, { sessionId: target.id, source }, createTestId);
+    expect(editedPlan.sessions[0]?.title).toBe(expectedTitle);
   });
 });

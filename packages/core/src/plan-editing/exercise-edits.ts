@@ -1,9 +1,9 @@
 import { produce } from 'immer';
 
 import type { IdGenerator } from '../common';
-import { type Exercise, MAX_EXERCISES_PER_SESSION, type PlanDraft } from '../plans';
+import { type Exercise, MAX_EXERCISES_PER_SESSION, type PlanDraft, type Session } from '../plans';
 import { moveItem, type MoveOffset } from './move-item';
-import { getSessionIndex } from './session-edits';
+import { getSessionIndex, updateSession } from './session-edits';
 
 export interface ExerciseKey {
   sessionId: string;
@@ -62,5 +62,19 @@ export function moveExercise(
   return editExercises(plan, sessionId, (exercises) => {
     const index = exercises.findIndex(({ id }) => id === exerciseId);
     moveItem(exercises, index, offset);
+  });
+}
+
+/** Appends copies of the exercises of `source`. A session without work also takes its title. */
+export function appendExercises(
+  plan: PlanDraft,
+  { sessionId, source }: { sessionId: string; source: Pick<Session, 'title' | 'exercises'> },
+  createId: IdGenerator,
+): PlanDraft {
+  const session = plan.sessions[getSessionIndex(plan, sessionId)];
+  const hasWork = session?.exercises.some(({ isWarmUp }) => !isWarmUp);
+  const titledPlan = hasWork ? plan : updateSession(plan, sessionId, { title: source.title });
+  return editExercises(titledPlan, sessionId, (exercises) => {
+    exercises.push(...source.exercises.map((exercise) => ({ ...exercise, id: createId() })));
   });
 }

@@ -52,13 +52,12 @@ export function countSessionsRemovedByResize(plan: PlanDraft, length: PlanLength
 
 /** Returns a plan whose sessions have no exercises yet. */
 export function createEmptyPlan(
-  fields: Pick<PlanDraft, 'name' | 'boardId' | 'createdAt'>,
+  fields: Pick<PlanDraft, 'id' | 'name' | 'boardId' | 'createdAt'>,
   createId: IdGenerator,
 ): PlanDraft {
   const plan: PlanDraft = {
     ...fields,
     ...INITIAL_LENGTH,
-    id: createId(),
     level: null,
     goal: null,
     source: 'own',

@@ -97,20 +97,6 @@ export function updateSession(
   });
 }
 
-/** Gives a session copies of the exercises of `source`, and its title. */
-export function fillSession(
-  plan: PlanDraft,
-  { sessionId, source }: { sessionId: string; source: Session },
-  createId: IdGenerator,
-): PlanDraft {
-  const { title, exercises } = copySession(source, createId);
-  return rebuildWeeks(plan, plan.weeks, (_, sessions) =>
-    sessions.map((session) =>
-      session.id === sessionId ? { ...session, title, exercises } : session,
-    ),
-  );
-}
-
 /**
  * Moves the sessions that `storedPlan` has and `plan` lacks into `archivedSessions`.
  * A session that was added and removed between two saves cannot have a workout, and is dropped.

@@ -1,4 +1,5 @@
 import {
+  addDays,
   archiveRemovedSessions,
   copyPlan,
   createUniqueName,
@@ -10,9 +11,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Transaction } from '../../database/database';
 import { useDatabaseQuery } from '../../database/database-hooks';
-import { findRecord, listRecords, saveRecord } from '../../database/record-store';
-import { readActiveSchedule } from '../schedule/schedule-queries';
-import { activatePlan } from '../schedule/schedule-repository';
+import { deleteRecord, findRecord, listRecords, saveRecord } from '../../database/record-store';
+import { deleteDraft } from '../plan-editor/draft-store';
+import { readActiveSchedule, type ScheduledPlan } from '../schedule/schedule-queries';
+import { activatePlan, updateSchedule } from '../schedule/schedule-repository';
+
+const RECOVERY_DAY_COUNT = 2;
 
 /**
  * Stores `draft` and archives the sessions that it no longer has. A new plan becomes active, with
@@ -42,6 +46,28 @@ export async function savePlanCopy(
   const usedNames = (await listRecords(transaction, 'plans')).map(({ name }) => name);
   const name = createUniqueName(plan.name, usedNames);
   return savePlan(transaction, { ...copyPlan(plan, createId), name }, today);
+}
+
+/** Activates a copy of a finished plan, on the same weekdays and 48 h after its last workout. */
+export async function repeatPlan(
+  transaction: Transaction,
+  { plan, schedule, loggedSessions }: ScheduledPlan,
+  { today, createId }: { today: string; createId: IdGenerator },
+): Promise<Plan> {
+  const copy = await savePlanCopy(transaction, { plan, today, createId });
+  const lastDate = loggedSessions.at(-1)?.date;
+  const recoveredDate = lastDate === undefined ? today : addDays(lastDate, RECOVERY_DAY_COUNT);
+  const startDate = recoveredDate > today ? recoveredDate : today;
+  const changes = { startDate, trainingWeekdays: schedule.trainingWeekdays };
+  await updateSchedule(transaction, { planId: copy.id, today, changes });
+  await activatePlan(transaction, { planId: copy.id, today });
+  return copy;
+}
+
+/** The workouts of the plan stay. So does its schedule, in case another phone restores the plan. */
+export async function deletePlan(transaction: Transaction, planId: string): Promise<void> {
+  await deleteRecord(transaction, 'plans', planId);
+  await deleteDraft(transaction, planId);
 }
 
 /** Newest first. */

@@ -4,6 +4,8 @@ import type { Transaction } from '../../database/database';
 import { saveRecord } from '../../database/record-store';
 import { readScheduledPlan, type ScheduledPlan } from './schedule-queries';
 
+type ScheduleSettings = Pick<PlanSchedule, 'startDate' | 'trainingWeekdays'>;
+
 interface PlanOnDate {
   planId: string;
   today: string;
@@ -40,4 +42,12 @@ export async function setSessionSkipped(
   const otherIds = schedule.skippedSessionIds.filter((id) => id !== sessionId);
   const skippedSessionIds = isSkipped ? [...otherIds, sessionId] : otherIds;
   await saveRecord(transaction, 'planSchedules', { ...schedule, skippedSessionIds });
+}
+
+export async function updateSchedule(
+  transaction: Transaction,
+  { changes, ...planOnDate }: PlanOnDate & { changes: ScheduleSettings },
+): Promise<void> {
+  const { schedule } = await getScheduledPlan(transaction, planOnDate);
+  await saveRecord(transaction, 'planSchedules', { ...schedule, ...changes });
 }

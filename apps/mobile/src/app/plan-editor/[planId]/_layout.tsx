@@ -1,0 +1,1 @@
+export { PlanEditorLayout as default } from '../../../features/plan-editor/plan-editor-layout';

@@ -1,0 +1,1 @@
+export { DraftBoardScreen as default } from '../../../features/plan-editor/draft-board-screen';

@@ -1,0 +1,1 @@
+export { PlanBoardScreen as default } from '../../../features/plans/plan-board-screen';

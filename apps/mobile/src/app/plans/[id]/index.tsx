@@ -1,0 +1,1 @@
+export { PlanDetailsScreen as default } from '../../../features/plans/plan-details-screen';

@@ -1,0 +1,93 @@
+import type { UpcomingSession } from '@hangboard/core';
+import { useRouter } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+
+import { useDatabaseMutation } from '../../database/database-hooks';
+import { useToday } from '../../services/calendar-context';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import type { Formatters } from '../../ui/formatters';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { useShowToast } from '../../ui/toasts';
+import { Touchable } from '../../ui/touchable';
+import { useFormatters } from '../../ui/use-formatters';
+import { joinDetails } from '../exercises/exercise-labels';
+import { SessionOverview } from '../plans/session-overview';
+import { StartSessionButton } from '../plans/start-session-button';
+import { formatScheduleDate } from '../schedule/schedule-labels';
+import type { ScheduledPlan } from '../schedule/schedule-queries';
+import { setSessionSkipped } from '../schedule/schedule-repository';
+
+interface NextSessionCardProps {
+  scheduledPlan: ScheduledPlan;
+  nextSession: UpcomingSession;
+}
+
+function getStatusNote({ status, missedDate }: ScheduledPlan, formatters: Formatters): string | null {
+  if (missedDate !== null) {
+    return `This was due on ${formatters.formatDate(missedDate, 'medium')}. Your plan has moved later, and nothing is lost.`;
+  }
+  if (status === 'doneToday') return "Today's session is logged. Let your fingers recover.";
+  return status === 'restDay' ? 'Nothing is due today. Fingers get stronger as they rest.' : null;
+}
+
+export function NextSessionCard({
+  scheduledPlan,
+  nextSession: { session, date },
+}: NextSessionCardProps): ReactNode {
+  const router = useRouter();
+  const colors = useColors();
+  const today = useToday();
+  const formatters = useFormatters();
+  const showToast = useShowToast();
+  const { mutate: saveSkipped } = useDatabaseMutation(setSessionSkipped);
+  const { plan, status } = scheduledPlan;
+  const isEmpty = session.exercises.length === 0;
+  const isDue = status === 'trainingDay' || status === 'behind';
+  const note = isEmpty
+    ? 'This session has no exercises yet.'
+    : getStatusNote(scheduledPlan, formatters);
+
+  function skipSession(): void {
+    const input = { planId: plan.id, sessionId: session.id, today };
+    const action = { label: 'Undo', onPress: () => saveSkipped({ ...input, isSkipped: false }) };
+    saveSkipped(
+      { ...input, isSkipped: true },
+      { onSuccess: () => showToast({ message: 'Session skipped', action }) },
+    );
+  }
+
+  return (
+    <Card>
+      <Touchable onPress={() => router.navigate(`/plans/${plan.id}/sessions/${session.id}`)}>
+        <Row gap="sm">
+          <Column isFlexible>
+            <Text variant="overline" color="accent">
+              {joinDetails([
+                date === today ? 'Next session' : formatScheduleDate(date, today, formatters),
+                `Week ${session.week} of ${plan.weeks}`,
+                session.isDeload && 'Deload',
+              ])}
+            </Text>
+            <Text variant="title">{session.title}</Text>
+            <Text variant="caption" color="textMuted">
+              {plan.name}
+            </Text>
+          </Column>
+          <ChevronRight size={20} color={colors.textMuted} />
+        </Row>
+      </Touchable>
+      <SessionOverview exercises={session.exercises} boardId={plan.boardId} />
+      {note !== null && <Text variant="caption">{note}</Text>}
+      <Column>
+        <StartSessionButton plan={plan} session={session} variant={isDue ? 'primary' : 'secondary'} />
+        {(isEmpty || status === 'behind') && (
+          <Button variant="link" size="small" label="Skip this session" onPress={skipSession} />
+        )}
+      </Column>
+    </Card>
+  );
+}
