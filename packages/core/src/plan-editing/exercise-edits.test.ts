@@ -2,7 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import { buildExercise, buildPlan, buildSession, createTestId } from '../../test/builders';
 import { type PlanDraft, planDraftSchema } from '../plans';
-import { appendExercises, duplicateExercise, moveExercise, putExercise, removeExercise } from './exercise-edits';
+import {
+  appendExercises,
+  duplicateExercise,
+  moveExercise,
+  putExercise,
+  removeExercise,
+} from './exercise-edits';
 
 const first = buildExercise({ note: 'first' });
 const second = buildExercise({ note: 'second' });

@@ -40,7 +40,11 @@ export function HomeScreen(): ReactNode {
       actions={
         <>
           <StreakChip />
-          <IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            onPress={() => router.navigate('/settings')}
+          />
         </>
       }
     />

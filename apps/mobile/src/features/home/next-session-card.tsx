@@ -26,7 +26,10 @@ interface NextSessionCardProps {
   nextSession: UpcomingSession;
 }
 
-function getStatusNote({ status, missedDate }: ScheduledPlan, formatters: Formatters): string | null {
+function getStatusNote(
+  { status, missedDate }: ScheduledPlan,
+  formatters: Formatters,
+): string | null {
   if (missedDate !== null) {
     return `This was due on ${formatters.formatDate(missedDate, 'medium')}. Your plan has moved later, and nothing is lost.`;
   }
@@ -83,7 +86,11 @@ export function NextSessionCard({
       <SessionOverview exercises={session.exercises} boardId={plan.boardId} />
       {note !== null && <Text variant="caption">{note}</Text>}
       <Column>
-        <StartSessionButton plan={plan} session={session} variant={isDue ? 'primary' : 'secondary'} />
+        <StartSessionButton
+          plan={plan}
+          session={session}
+          variant={isDue ? 'primary' : 'secondary'}
+        />
         {(isEmpty || status === 'behind') && (
           <Button variant="link" size="small" label="Skip this session" onPress={skipSession} />
         )}

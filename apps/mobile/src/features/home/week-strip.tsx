@@ -23,7 +23,11 @@ function Day({ date, isToday, isDone, isPlanned }: DayProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { formatDate, formatWeekday } = useFormatters();
-  const label = [formatDate(date, 'long'), isToday && 'today', isDone ? 'done' : isPlanned && 'planned'];
+  const label = [
+    formatDate(date, 'long'),
+    isToday && 'today',
+    isDone ? 'done' : isPlanned && 'planned',
+  ];
 
   return (
     <View accessible role="img" aria-label={label.filter(Boolean).join(', ')} style={styles.day}>

@@ -46,7 +46,9 @@ export function ExerciseRow({ session, exercise, grips }: ExerciseRowProps): Rea
     <Row style={styles.row}>
       <Touchable
         style={styles.description}
-        onPress={() => router.navigate({ pathname: `/plan-editor/${plan.id}/exercise`, params: key })}
+        onPress={() =>
+          router.navigate({ pathname: `/plan-editor/${plan.id}/exercise`, params: key })
+        }
       >
         <ExerciseDescription exercise={exercise} grips={grips} />
       </Touchable>

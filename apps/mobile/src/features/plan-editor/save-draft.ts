@@ -31,10 +31,12 @@ export async function saveDraft(
   const hasConflict = storedPlan !== null && storedPlan.updatedAt !== baseUpdatedAt;
   if (hasConflict && onConflict === 'ask') return { status: 'conflict' };
 
+  // The stored `updatedAt` declares the base version, so that sync reports no second conflict.
+  const replacement = { ...plan, ...(storedPlan && { updatedAt: storedPlan.updatedAt }) };
   const { id: planId } =
     hasConflict && onConflict === 'keepBoth'
       ? await savePlanCopy(transaction, { plan, today, createId })
-      : await savePlan(transaction, plan, today);
+      : await savePlan(transaction, replacement, today);
   await deleteDraft(transaction, plan.id);
 
   const active = storedPlan ? null : await readActiveSchedule(transaction, today);

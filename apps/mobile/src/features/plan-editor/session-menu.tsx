@@ -25,7 +25,13 @@ import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
 import { usePlanEditor } from './editor-context';
 
-function RenameSheet({ session, onDismiss }: { session: Session; onDismiss: () => void }): ReactNode {
+function RenameSheet({
+  session,
+  onDismiss,
+}: {
+  session: Session;
+  onDismiss: () => void;
+}): ReactNode {
   const { editPlan } = usePlanEditor();
   const [text, setText] = useState(session.title);
   const { data: title, error } = nameSchema.safeParse(text.trim());

@@ -91,7 +91,10 @@ export function WeekEditor({ week, grips, initialSessionId }: WeekEditorProps): 
         <Button variant="secondary" icon={Plus} label="Add session" onPress={appendSession} />
       )}
       {hasExercises && unfilledWeeks.length > 0 && (
-        <Banner icon={Copy} message={`There are no exercises in ${formatWeekList(unfilledWeeks)} yet.`}>
+        <Banner
+          icon={Copy}
+          message={`There are no exercises in ${formatWeekList(unfilledWeeks)} yet.`}
+        >
           <Button
             variant="link"
             size="small"

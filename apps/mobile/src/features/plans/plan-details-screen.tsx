@@ -60,7 +60,11 @@ function PrimaryAction({ scheduledPlan }: PlanProps): ReactNode {
   }
   if (!nextSession) {
     return (
-      <Button icon={Plus} label="Add sessions" onPress={() => openPlanEditor({ planId: plan.id })} />
+      <Button
+        icon={Plus}
+        label="Add sessions"
+        onPress={() => openPlanEditor({ planId: plan.id })}
+      />
     );
   }
   if (!isActive) return <Button label="Set as active plan" onPress={() => void activate(plan)} />;

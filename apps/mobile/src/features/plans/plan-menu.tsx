@@ -41,7 +41,11 @@ export function PlanMenu({ plan, isActive, backgroundColor, onDeleted }: PlanMen
           title={plan.name}
           onDismiss={() => setIsOpen(false)}
           actions={[
-            !isActive && { title: 'Set active', icon: CirclePlay, onPress: () => void activate(plan) },
+            !isActive && {
+              title: 'Set active',
+              icon: CirclePlay,
+              onPress: () => void activate(plan),
+            },
             { title: 'Edit', icon: Pencil, onPress: () => openPlanEditor({ planId: plan.id }) },
             { title: 'Duplicate', icon: Copy, onPress: () => void duplicate(plan) },
             {
@@ -49,7 +53,11 @@ export function PlanMenu({ plan, isActive, backgroundColor, onDeleted }: PlanMen
               icon: ArrowLeftRight,
               onPress: () => router.navigate(`/plans/${plan.id}/board`),
             },
-            { title: 'Share', icon: Share, onPress: () => router.navigate(`/plans/${plan.id}/share`) },
+            {
+              title: 'Share',
+              icon: Share,
+              onPress: () => router.navigate(`/plans/${plan.id}/share`),
+            },
             {
               title: 'Delete',
               icon: Trash,

@@ -51,7 +51,9 @@ export function SessionCard({ session, state, onPress }: SessionCardProps): Reac
         </Column>
         <Icon size={24} color={colors[color]} />
       </Row>
-      {session.exercises.length > 0 && <IntervalProfile exercises={session.exercises} height={20} />}
+      {session.exercises.length > 0 && (
+        <IntervalProfile exercises={session.exercises} height={20} />
+      )}
     </Card>
   );
 }

@@ -48,7 +48,11 @@ function LoadStat({ exercise, board }: LoadStatProps): ReactNode {
   }
   const loadLabel = addedKg === 0 && movement !== 'lift' ? 'Body weight' : 'Load';
   return (
-    <Stat value={formatAddedWeightValue(addedKg)} unit={weightUnit} label={lastLabel || loadLabel} />
+    <Stat
+      value={formatAddedWeightValue(addedKg)}
+      unit={weightUnit}
+      label={lastLabel || loadLabel}
+    />
   );
 }
 

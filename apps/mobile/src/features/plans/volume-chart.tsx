@@ -65,7 +65,10 @@ export function VolumeChart({
         {volumes.map((volume) => {
           const isSelected = volume.week === selectedWeek;
           const isCompleted = completedWeeks.includes(volume.week);
-          const height = Math.max(MIN_BAR_HEIGHT, (volume.volumeSec / maxVolumeSec) * MAX_BAR_HEIGHT);
+          const height = Math.max(
+            MIN_BAR_HEIGHT,
+            (volume.volumeSec / maxVolumeSec) * MAX_BAR_HEIGHT,
+          );
           return (
             <Touchable
               key={volume.week}

@@ -25,6 +25,7 @@ export function formatSessionState(
   formatters: Formatters,
 ): string | null {
   if (state.status === 'skipped') return 'Skipped';
-  if (state.status !== 'done') return state.date && formatScheduleDate(state.date, today, formatters);
+  if (state.status !== 'done')
+    return state.date && formatScheduleDate(state.date, today, formatters);
   return `Done ${state.date === today ? 'today' : formatters.formatDate(state.date, 'short')}`;
 }

@@ -36,7 +36,8 @@ export function ScheduleSheet({
   const [startDate, setStartDate] = useState(schedule.startDate);
   const [trainingWeekdays, setTrainingWeekdays] = useState(schedule.trainingWeekdays);
   const weekdayError = planScheduleSchema.shape.trainingWeekdays.safeParse(trainingWeekdays).error;
-  const hasTooFewDays = !weekdayError && trainingWeekdays.length < Math.min(plan.sessionsPerWeek, 7);
+  const hasTooFewDays =
+    !weekdayError && trainingWeekdays.length < Math.min(plan.sessionsPerWeek, 7);
 
   function save(): void {
     if (weekdayError) return;
