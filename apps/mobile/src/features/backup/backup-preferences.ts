@@ -3,10 +3,11 @@ import type { Backup } from '@hangboard/core';
 import type { DatabaseReader, Transaction } from '../../database/database';
 import { type LocalValue, readLocalValue, writeLocalValue } from '../../database/local-values';
 import { SMALLEST_WEIGHTS } from '../loads/smallest-weight';
+import { STORED_REMINDER } from '../reminders/reminder-repository';
 import { STORED_SETTINGS } from '../settings/settings';
 
 /** The local values that the user chose. Drafts, checkpoints and the account are not backed up. */
-const PREFERENCES: LocalValue<unknown>[] = [STORED_SETTINGS, SMALLEST_WEIGHTS];
+const PREFERENCES: LocalValue<unknown>[] = [STORED_SETTINGS, SMALLEST_WEIGHTS, STORED_REMINDER];
 
 export async function readPreferences(reader: DatabaseReader): Promise<Backup['preferences']> {
   const preferences: Backup['preferences'] = {};

@@ -1,7 +1,5 @@
-import { type Entitlement, entitlementSchema, type EntitlementStatus } from '@hangboard/core';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Entitlement, EntitlementStatus } from '@hangboard/core';
 import {
-  hashKey,
   useQuery,
   useQueryClient,
   type UseQueryOptions,
@@ -9,7 +7,6 @@ import {
 } from '@tanstack/react-query';
 
 import type { Clock } from '../../services/clock';
-import type { KeyValueStorage } from '../../services/key-value-storage';
 import { useServices } from '../../services/services-context';
 
 export const ENTITLEMENT_QUERY_KEY = ['entitlement'];
@@ -46,13 +43,4 @@ export function useStoreEntitlement(): (status: EntitlementStatus) => Promise<vo
     await queryClient.cancelQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
     queryClient.setQueryData(ENTITLEMENT_QUERY_KEY, stampEntitlement(status, clock));
   };
-}
-
-/** Reads the persisted cache outside React. It trails `useEntitlement` by up to one second. */
-export async function readCachedEntitlement(storage: KeyValueStorage): Promise<Entitlement | null> {
-  const persistedClient = await createAsyncStoragePersister({ storage }).restoreClient();
-  const query = persistedClient?.clientState.queries.find(
-    ({ queryHash }) => queryHash === hashKey(ENTITLEMENT_QUERY_KEY),
-  );
-  return entitlementSchema.safeParse(query?.state.data).data ?? null;
 }

@@ -21,10 +21,13 @@ interface OfferCardProps {
 export function OfferCard({ offer, isSelected, onSelect }: OfferCardProps): ReactNode {
   const colors = useColors();
   const { languageTag } = useCalendar();
+  const title = TIER_LABELS[offer.tier];
+  const billing = describeBilling(offer, languageTag);
   const Icon = isSelected ? CircleCheck : Circle;
   return (
     <Card
       role="radio"
+      aria-label={`${title}, ${offer.displayPrice}, ${billing}`}
       aria-checked={isSelected}
       isHighlighted={isSelected}
       onPress={onSelect}
@@ -32,9 +35,9 @@ export function OfferCard({ offer, isSelected, onSelect }: OfferCardProps): Reac
     >
       <Icon size={24} color={isSelected ? colors.accent : colors.textMuted} />
       <Column isFlexible>
-        <Text variant="headline">{TIER_LABELS[offer.tier]}</Text>
+        <Text variant="headline">{title}</Text>
         <Text variant="caption" color="textMuted">
-          {describeBilling(offer, languageTag)}
+          {billing}
         </Text>
       </Column>
       <Text variant="numeral" align="right" style={styles.price}>
