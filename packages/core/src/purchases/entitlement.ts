@@ -20,11 +20,10 @@ export const entitlementStatusSchema = z.object({
 });
 export type EntitlementStatus = z.infer<typeof entitlementStatusSchema>;
 
-export const entitlementSchema = entitlementStatusSchema.extend({
-  /** The device time at which the server reported this status. */
-  checkedAt: dateTimeSchema,
-});
-export type Entitlement = z.infer<typeof entitlementSchema>;
+export interface Entitlement extends EntitlementStatus {
+  /** The device time at which the server reported this status, as an ISO string. */
+  checkedAt: string;
+}
 
 export const NO_ENTITLEMENT: EntitlementStatus = { tier: 'none', active: false, expiresAt: null };
 

@@ -9,7 +9,9 @@ describe('Paywall', () => {
     await renderApp({ url: '/paywall' });
 
     expect(await screen.findAllByRole('radio')).toHaveLength(3);
-    expect(screen.getByRole('radio', { name: 'Yearly, €19.99, €0.38 a week, billed yearly' })).toBeChecked();
+    expect(
+      screen.getByRole('radio', { name: 'Yearly, €19.99, €0.38 a week, billed yearly' }),
+    ).toBeChecked();
   });
 
   it('buys the selected offer', async () => {
