@@ -1,5 +1,5 @@
 import { generatePlan, type GeneratorAnswers, type PlanDraft } from '@hangboard/core';
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
@@ -34,6 +34,7 @@ function hasMissingGrips({ sessions }: PlanDraft): boolean {
 export function GeneratorScreen(): ReactNode {
   const { clock, createId, haptics } = useServices();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const openPlanDraft = useOpenPlanDraft();
   const [stepIndex, setStepIndex] = useState(0);
   const [answers, setAnswers] = useState<Partial<GeneratorAnswers>>({});
@@ -50,22 +51,18 @@ export function GeneratorScreen(): ReactNode {
     else setStepIndex(stepIndex - 1);
   }
 
-  // A swipe and Android's back act like the back button. Opening the editor replaces this screen.
-  usePreventRemove(stepIndex > 0, ({ data }) => {
+  // A swipe and Android's back act like the back button. Other navigation passes through.
+  usePreventRemove(isFocused && stepIndex > 0, ({ data }) => {
     if (BACK_ACTION_TYPES.includes(data.action.type)) returnToPreviousStep();
     else navigation.dispatch(data.action);
   });
-
-  function openEditor(plan: PlanDraft): void {
-    openPlanDraft(plan, { isReplacing: true });
-  }
 
   function submitAnswers(): void {
     if (!board || !isComplete(answers)) return;
     const createdAt = new Date(clock.getNowMs()).toISOString();
     const plan = generatePlan({ answers, board, createdAt, createId });
     if (hasMissingGrips(plan)) setPlanWithoutGrips(plan);
-    else openEditor(plan);
+    else openPlanDraft(plan);
   }
 
   if (planWithoutGrips && board) {
@@ -73,7 +70,7 @@ export function GeneratorScreen(): ReactNode {
       <BoardMappingReview
         plan={planWithoutGrips}
         toBoard={board}
-        onConfirm={openEditor}
+        onConfirm={openPlanDraft}
         onCancel={returnToPreviousStep}
       />
     );
