@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { buildHabit, buildTrainHabit } from '../../test/habit-builders';
 import { convertToEpochDay } from '../common';
 import { habitFormSchema } from './habit';
 import { listHabitDayStatuses } from './habit-days';
@@ -7,15 +8,6 @@ import { DEFAULT_TRAIN_HABIT, listVisibleHabits, swapWithNextHabit } from './hab
 import { appendSchedule, getLatestTargetDays, isHabitPaused } from './habit-schedule';
 
 const MON_WED_FRI = { startDate: '2027-01-04', targetDays: [1, 3, 5] };
-
-function buildHabit(overrides) {
-  return {
-    ...DEFAULT_TRAIN_HABIT,
-    updatedAt: '2027-01-04T09:00:00.000Z',
-    deleted: false,
-    ...overrides,
-  };
-}
 
 describe('listVisibleHabits', () => {
   it('has the train habit before anything is stored', () => {
@@ -25,18 +17,18 @@ describe('listVisibleHabits', () => {
   });
 
   it('prefers a stored train habit, however old', () => {
-    const habit = buildHabit({ name: 'Fingers', updatedAt: '2017-01-01T00:00:00.000Z' });
+    const habit = buildTrainHabit({ name: 'Fingers', updatedAt: '2017-01-01T00:00:00.000Z' });
     expect(listVisibleHabits([habit])).toEqual([habit]);
   });
 
   it('does not bring back a deleted train habit', () => {
-    expect(listVisibleHabits([buildHabit({ deleted: true })])).toEqual([]);
+    expect(listVisibleHabits([buildTrainHabit({ deleted: true })])).toEqual([]);
   });
 });
 
 describe('swapWithNextHabit', () => {
-  const stretch = buildHabit({ id: 'a', name: 'Stretch', role: null, sortIndex: 1 });
-  const sleep = buildHabit({ id: 'b', name: 'Sleep', role: null, sortIndex: 1 });
+  const stretch = buildHabit({ id: 'a', name: 'Stretch', sortIndex: 1 });
+  const sleep = buildHabit({ id: 'b', name: 'Sleep', sortIndex: 1 });
 
   it('moves a habit above the train habit without saving the train habit', () => {
     expect(swapWithNextHabit([DEFAULT_TRAIN_HABIT, stretch], 0)).toEqual([

@@ -1,9 +1,7 @@
-import { Platform } from 'react-native';
-
 import { androidWidgetService } from './android-widget-service';
-import { createIosWidgetService } from './ios-widget-service';
 import type { WidgetService } from './widget-service';
 
+/** Android. iOS has its own file, which keeps the SwiftUI views out of the Android bundle. */
 export function createNativeWidgetService(): WidgetService {
-  return Platform.OS === 'ios' ? createIosWidgetService() : androidWidgetService;
+  return androidWidgetService;
 }

@@ -1,0 +1,1 @@
+export { createIosWidgetService as createNativeWidgetService } from './ios-widget-service';

@@ -1,0 +1,46 @@
+import { addDays } from '@hangboard/core';
+import { buildCheckIns, buildHabit } from '@hangboard/core/testing';
+import { expect, test } from '@playwright/test';
+
+import { captureScreen } from '../support/capture-screen';
+import { openApp } from '../support/open-app';
+
+test('achievements', async ({ page }) => {
+  await openApp(page, { path: '/progress', tier: 'yearly', sampleData: 'month' });
+  const shelf = page.getByRole('button', { name: /^Achievements, [1-9]/ });
+  await shelf.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'medal-shelf');
+
+  await shelf.click();
+  await expect(page.getByRole('heading', { name: 'Earned' })).toBeVisible();
+  await captureScreen(page, 'achievements');
+});
+
+test('achievements after ten years', async ({ page }) => {
+  test.slow();
+  await openApp(page, { path: '/achievements', tier: 'yearly', sampleData: 'tenYears' });
+  await expect(page.getByText('100 workouts', { exact: true })).toBeVisible();
+  await captureScreen(page, 'achievements-ten-years');
+});
+
+test('no medals yet', async ({ page }) => {
+  await openApp(page, { path: '/achievements', tier: 'yearly' });
+  await expect(page.getByText('Still to earn')).toBeVisible();
+  await captureScreen(page, 'achievements-first-use');
+});
+
+test('achievements for a free user', async ({ page }) => {
+  await openApp(page, { path: '/achievements' });
+  await expect(page.getByRole('button', { name: 'Unlock achievements' })).toBeVisible();
+  await captureScreen(page, 'achievements-locked');
+});
+
+test('medal reveal', async ({ page }) => {
+  const habit = buildHabit({ sortIndex: -1 });
+  const dates = Array.from({ length: 6 }, (_, dayIndex) => addDays('2027-01-09', dayIndex));
+  const records = { habits: [habit], checkIns: buildCheckIns(dates, habit.id) };
+  await openApp(page, { path: '/habits', tier: 'yearly', records });
+  await page.getByRole('checkbox', { name: 'Check in: Stretch' }).click();
+  await expect(page.getByText('New medal')).toBeVisible();
+  await captureScreen(page, 'medal-reveal');
+});
