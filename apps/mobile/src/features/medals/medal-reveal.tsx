@@ -1,8 +1,8 @@
 import type { Medal } from '@hangboard/core';
 import LottieView from 'lottie-react-native';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, useReducedMotion, ZoomIn } from 'react-native-reanimated';
+import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
@@ -22,7 +22,10 @@ const MEDAL_SIZE = 148;
 const COLORS = COLORS_BY_SCHEME.dark;
 
 function AnimatedMedal({ medal }: { medal: Medal }): ReactNode {
-  const isMotionReduced = useReducedMotion();
+  const [isMotionReduced, setIsMotionReduced] = useState(true);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+  }, []);
   const { highlight } = TIER_COLORS[medal.tier];
   const animation = useMemo(() => buildRevealAnimation(highlight, COLORS.accent), [highlight]);
   return (
