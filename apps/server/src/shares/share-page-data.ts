@@ -9,7 +9,6 @@ import {
   type Grip,
   listWeekNumbers,
   listWeekSessions,
-  type ProfileBar,
   type Session,
 } from '@hangboard/core';
 
@@ -21,7 +20,7 @@ const APP_SCHEME = 'hangboard';
 interface SessionData {
   title: string;
   duration: string;
-  bars: ProfileBar[];
+  bars: ReturnType<typeof buildIntervalProfile>;
   exerciseLines: string[];
 }
 
