@@ -8,6 +8,8 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,
+  // Each worker runs a browser beside the API and the preview server.
+  workers: Number(process.env.E2E_WORKERS ?? 1),
   use: { ...PHONE_OPTIONS, launchOptions: LAUNCH_OPTIONS, actionTimeout: 20_000 },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },

@@ -16,6 +16,8 @@ import { MAX_FONT_SCALES, SPACING, TOUCH_TARGET_SIZE } from './tokens';
 import { useFormatters } from './use-formatters';
 
 const DIGIT_WIDTH = 14;
+/** With less room than this, the controls move below the label. */
+const MIN_LABEL_WIDTH = 72;
 
 export interface StepperProps {
   label: string;
@@ -101,7 +103,7 @@ export function Stepper({
 
   return (
     <Row isWrapping style={styles.row}>
-      <Column style={styles.label}>
+      <Column style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <Text variant="bodyStrong">{label}</Text>
         {hint !== undefined && !error && (
           <Text variant="caption" color="textMuted">
@@ -167,8 +169,8 @@ export function Stepper({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { paddingVertical: SPACING.sm, rowGap: SPACING.xs },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+  row: { paddingVertical: SPACING.sm, rowGap: SPACING.xs, columnGap: SPACING.sm },
+  label: { flexGrow: 1, flexShrink: 1 },
   controls: { marginLeft: 'auto' },
   value: { minWidth: 72 },
   input: {

@@ -1,0 +1,4 @@
+export * from './builders';
+export * from './habit-builders';
+export * from './runner-builders';
+export * from './widget-builders';
