@@ -1,6 +1,12 @@
 import { buildExercise, buildWorkout, buildWorkoutExercise } from '@hangboard/core/testing';
 import { expect, type Page, test } from '@playwright/test';
 
+import {
+  buildActivePlanRecords,
+  buildBodyWeight,
+  buildEdgeWorkout,
+  buildMaxTest,
+} from '../../apps/mobile/test/progress-records';
 import { captureScreen } from '../support/capture-screen';
 import { navigateTo, openApp } from '../support/open-app';
 
@@ -118,4 +124,59 @@ test('body weight and tests', async ({ page }) => {
   await navigateTo(page, '/settings');
   await scrollToText(page, 'Loads');
   await captureScreen(page, 'settings-loads');
+});
+
+test('summary', async ({ page }) => {
+  await openApp(page, {
+    tier: 'yearly',
+    settings: { leadInSec: 0 },
+    records: {
+      ...buildActivePlanRecords({ addedKg: 7.5 }),
+      bodyWeights: [buildBodyWeight('2027-01-04', 70)],
+      workouts: [buildEdgeWorkout('2027-01-11', { addedKg: 5 })],
+    },
+  });
+  await pressButton(page, 'Start session');
+  await expect(page.getByRole('timer')).toBeVisible();
+  await page.clock.runFor(25_000);
+  await page.getByRole('radio', { name: '3, Solid' }).click();
+  await captureScreen(page, 'summary');
+  await pressButton(page, /^Apply/);
+  await scrollToText(page, 'Next time');
+  await captureScreen(page, 'summary-sets');
+  await pressButton(page, /^Set 2:/);
+  await captureScreen(page, 'summary-set-correction');
+});
+
+test('missing loads', async ({ page }) => {
+  const records = buildActivePlanRecords({ loadPercent: 10, isWarmUp: true }, { loadPercent: 80 });
+  await openApp(page, { tier: 'yearly', records });
+  await pressButton(page, 'Start session');
+  await expect(page.getByText('Set your loads')).toBeVisible();
+  await captureScreen(page, 'loads-no-test');
+  await pressButton(page, 'Enter my maximum');
+  await page.getByLabel('Added weight', { exact: true }).fill('30');
+  await captureScreen(page, 'loads-enter-maximum');
+  await pressButton(page, 'Save maximum');
+  await expect(page.getByText(/^That works out at/)).toBeVisible();
+  await captureScreen(page, 'loads-out-of-range');
+});
+
+test('advice after a break', async ({ page }) => {
+  const workouts = [buildEdgeWorkout('2026-12-14', { addedKg: 15 })];
+  const bodyWeights = [buildBodyWeight('2026-12-14', 70)];
+  await openApp(page, {
+    records: { ...buildActivePlanRecords({ addedKg: 15 }), workouts, bodyWeights },
+  });
+  await scrollToText(page, 'Ease back in');
+  await captureScreen(page, 'loads-after-break');
+});
+
+test('advice to retest', async ({ page }) => {
+  const maxTests = [buildMaxTest('2026-11-30')];
+  await openApp(page, { records: { ...buildActivePlanRecords({ loadPercent: 80 }), maxTests } });
+  await scrollToText(page, 'Time to retest');
+  await captureScreen(page, 'loads-retest');
+  await navigateTo(page, '/tests');
+  await captureScreen(page, 'max-tests-retest');
 });

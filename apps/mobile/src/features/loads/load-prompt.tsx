@@ -1,5 +1,4 @@
 import type { Exercise, TestConditions } from '@hangboard/core';
-import { useRouter } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { useDatabaseQuery } from '../../database/database-hooks';
@@ -16,6 +15,7 @@ import {
 } from './exercise-loads';
 import { MaxTestSheet } from './max-test-sheet';
 import { MissingLoadsSheet } from './missing-loads-sheet';
+import { useOpenMaxTest } from './use-open-max-test';
 
 interface LoadPromptProps {
   exercises: readonly Exercise[];
@@ -32,7 +32,7 @@ export function LoadPrompt({
   onResolved,
   onCancel,
 }: LoadPromptProps): ReactNode {
-  const router = useRouter();
+  const openMaxTest = useOpenMaxTest();
   const today = useToday();
   const { weightUnit } = useSettings();
   const [enteredConditions, setEnteredConditions] = useState<TestConditions | null>(null);
@@ -92,9 +92,9 @@ export function LoadPrompt({
       onSubmit={onResolved}
       onCancel={onCancel}
       onEnterMaximum={setEnteredConditions}
-      onTakeTest={() => {
+      onTakeTest={(conditions) => {
         onCancel();
-        router.push('/max-test');
+        openMaxTest(conditions, boardId);
       }}
     />
   );

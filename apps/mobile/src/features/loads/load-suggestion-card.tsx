@@ -1,5 +1,4 @@
 import { isRetestDue, localDateSchema, type MaxTest } from '@hangboard/core';
-import { useRouter } from 'expo-router';
 import Gauge from 'lucide-react-native/icons/gauge';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { ReactNode } from 'react';
@@ -22,6 +21,7 @@ import { type BreakAdvice, readBreakAdvice } from './break-advice';
 import { EXERCISE_LOAD_TOPICS } from './exercise-loads';
 import { useMaxTests } from './load-queries';
 import { useApplyLoads } from './use-apply-loads';
+import { useOpenMaxTest } from './use-open-max-test';
 
 const dismissalsSchema = z.object({ break: localDateSchema, retest: localDateSchema }).partial();
 type Dismissals = z.infer<typeof dismissalsSchema>;
@@ -75,19 +75,14 @@ function BreakBanner({ advice }: { advice: BreakAdvice }): ReactNode {
 }
 
 function RetestBanner({ test }: { test: MaxTest }): ReactNode {
-  const router = useRouter();
+  const openMaxTest = useOpenMaxTest();
   return (
     <Banner
       icon={Gauge}
       title="Time to retest"
       message={`Your last max-hang test (${formatTestConditions(test)}) is at least six weeks old. Test when you are rested to keep your loads right.`}
     >
-      <Button
-        variant="link"
-        size="small"
-        label="Take the test"
-        onPress={() => router.push('/max-test')}
-      />
+      <Button variant="link" size="small" label="Take the test" onPress={() => openMaxTest(test)} />
       <DismissButton label="Not now" dismissal={{ retest: test.date }} />
     </Banner>
   );

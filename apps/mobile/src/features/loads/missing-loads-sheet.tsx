@@ -18,7 +18,7 @@ interface MissingLoadsSheetProps {
   loads: readonly ExerciseLoad[];
   onSubmit: (exercises: Exercise[]) => void;
   onCancel: () => void;
-  onTakeTest: () => void;
+  onTakeTest: (conditions: TestConditions) => void;
   onEnterMaximum: (conditions: TestConditions) => void;
 }
 
@@ -72,7 +72,12 @@ export function MissingLoadsSheet({
           title="This session works from your maximum"
           message={`You have no test yet for ${formatTestConditions(missingConditions)}. Add one, or set today's loads below.`}
         >
-          <Button variant="link" size="small" label="Take the test" onPress={onTakeTest} />
+          <Button
+            variant="link"
+            size="small"
+            label="Take the test"
+            onPress={() => onTakeTest(missingConditions)}
+          />
           <Button
             variant="link"
             size="small"

@@ -103,12 +103,13 @@ function WorkoutDetails({ workout }: { workout: Workout }): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    deleteMutation.mutate(undefined, {
-      onSuccess() {
-        goBack();
-        showToast({ message: 'Workout deleted' });
-      },
-    });
+    // Leaving first keeps "Workout not found" from showing. The app reports a failed write itself.
+    goBack();
+    const isDeleted = await deleteMutation.mutateAsync().then(
+      () => true,
+      () => false,
+    );
+    if (isDeleted) showToast({ message: 'Workout deleted' });
   }
 
   function repeatWorkout(): void {
