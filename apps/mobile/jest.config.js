@@ -13,7 +13,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.ts?(x)'],
-    setupFiles: ['<rootDir>/test/setup.js'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
