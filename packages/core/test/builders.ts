@@ -8,6 +8,9 @@ import {
   type WorkoutExercise,
 } from '../src';
 
+export * from './habit-builders';
+export * from './widget-builders';
+
 const TIMESTAMP = '2027-01-04T09:00:00.000Z';
 
 let idCount = 0;
