@@ -2,12 +2,18 @@ import type { Backup } from '@hangboard/core';
 
 import type { DatabaseReader, Transaction } from '../../database/database';
 import { type LocalValue, readLocalValue, writeLocalValue } from '../../database/local-values';
+import { DEFAULT_BOARD_ID } from '../boards/board-queries';
 import { SMALLEST_WEIGHTS } from '../loads/smallest-weight';
 import { STORED_REMINDER } from '../reminders/reminder-repository';
 import { STORED_SETTINGS } from '../settings/settings';
 
 /** The local values that the user chose. Drafts, checkpoints and the account are not backed up. */
-const PREFERENCES: LocalValue<unknown>[] = [STORED_SETTINGS, SMALLEST_WEIGHTS, STORED_REMINDER];
+const PREFERENCES: LocalValue<unknown>[] = [
+  STORED_SETTINGS,
+  DEFAULT_BOARD_ID,
+  SMALLEST_WEIGHTS,
+  STORED_REMINDER,
+];
 
 export async function readPreferences(reader: DatabaseReader): Promise<Backup['preferences']> {
   const preferences: Backup['preferences'] = {};
@@ -24,8 +30,8 @@ export async function restorePreferences(
   preferences: Backup['preferences'],
 ): Promise<void> {
   for (const preference of PREFERENCES) {
-    const backupValue = preference.schema.safeParse(preferences[preference.key]).data;
-    if (backupValue === undefined) continue;
+    const backupValue = preferences[preference.key];
+    if (!preference.schema.safeParse(backupValue).success) continue;
     const storedValue = await readLocalValue(transaction, preference);
     await writeLocalValue(transaction, preference, mergePreference(backupValue, storedValue));
   }

@@ -82,7 +82,19 @@ describe('the committed version 1 backup', () => {
     const counts = {};
     for (const name of COLLECTION_NAMES)
       counts[name] = (await listRecords(phone.database, name)).length;
-    expect(counts).toEqual();
+    expect(counts).toEqual({
+      boards: 1,
+      boardMeasurements: 1,
+      plans: 1,
+      planSchedules: 1,
+      activePlan: 1,
+      workouts: 19,
+      habits: 10,
+      checkIns: 174,
+      medals: 1,
+      bodyWeights: 5,
+      maxTests: 2,
+    });
     expect(await phone.photoStore.listPhotoFileNames()).toHaveLength(1);
   });
 });
