@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, flushUpdates, press, renderApp, typeText } from '../../../test/render-app';
+import { listRecords } from '../../database/record-store';
+
+async function startTest() {
+  const services = await renderApp({
+    url: '/max-test',
+    tier: 'yearly',
+    settings: { weightUnit: 'kg' },
+  });
+  await typeText('Body weight', '65');
+  await press('Start test');
+  return services;
+}
+
+async function runUntilQuestion() {
+  while (screen.queryByText('Did you hold all 7 seconds?') === null) await advanceTime(60_000);
+  await flushUpdates();
+}
+
+describe('the guided max-hang test', () => {
+  it('stores the heaviest attempt held with the body weight', async () => {
+    const { database } = await startTest();
+    for (const answer of ['Held it, with more to give', 'Only just held it', /^Came off/]) {
+      await runUntilQuestion();
+      await press(answer);
+    }
+    await press('Save workout');
+
+    expect(await listRecords(database, 'maxTests')).toMatchObject([
+      { depthMm: 20, gripPosition: 'halfCrimp', hand: 'both', bodyWeightKg: 65, addedKg: 5 },
+    ]);
+  });
+
+  it('stores no result when no attempt was held', async () => {
+    const { database } = await startTest();
+    await runUntilQuestion();
+    await press('End');
+    await press('End workout');
+    await press('Save workout');
+    expect(await listRecords(database, 'maxTests')).toEqual([]);
+  });
+
+  it('does not start on a grip without a known depth', async () => {
+    await renderApp({ url: '/max-test', tier: 'yearly' });
+    await press(/^Grip 1, left/);
+    expect(screen.getByRole('button', { name: 'Start test' })).toBeDisabled();
+  });
+
+  it('opens the paywall for a free user', async () => {
+    await renderApp({ url: '/max-test' });
+    await press('Start test');
+    expect(screen).toHavePathname('/paywall');
+  });
+});
