@@ -90,7 +90,7 @@ test('conflict and expired session', async ({ page }) => {
   await setOnline(page, false);
   await page.evaluate((records) => previewControls.seedApp({ records }), { plans: [plan] });
   await setOnline(page, true);
-  await expect(page.getByText('Changed on two phones')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Changed on two phones' })).toBeVisible();
   await captureScreen(page, 'sync-conflict');
 
   await page.request.delete(`${API_URL}/sessions/current`, { headers });

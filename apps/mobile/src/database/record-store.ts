@@ -128,7 +128,7 @@ export async function enqueueRecord(
     .values({ collection, id })
     .onConflictDoUpdate({
       target: [outbox.collection, outbox.id],
-      set: { rejectionMessage: null },
+      set: { rejectionCode: null },
     });
   transaction.markChanged('outbox');
 }

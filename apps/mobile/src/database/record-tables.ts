@@ -31,8 +31,8 @@ export const outbox = sqliteTable(
   {
     collection: text('collection').notNull(),
     id: text('id').notNull(),
-    /** Why the server rejected the current version, if it did. */
-    rejectionMessage: text('rejection_message'),
+    /** The error code with which the server rejected the current version, if it did. */
+    rejectionCode: text('rejection_code'),
   },
   (table) => [primaryKey({ columns: [table.collection, table.id] })],
 );

@@ -41,7 +41,7 @@ function formatCount(count: number, noun: string): string {
 function formatLoad({ loadPercent, addedKg }: Exercise): string | undefined {
   if (loadPercent !== undefined) return `${loadPercent} % of max`;
   if (addedKg === 0) return undefined;
-  return `${addedKg > 0 ? '+' : '−'}${Number(Math.abs(addedKg).toFixed(1))} kg`;
+  return `${addedKg > 0 ? '+' : '−'}${Number(Math.abs(addedKg).toFixed(2))} kg`;
 }
 
 function formatExercise(exercise: Exercise, grips: readonly Grip[]): string {

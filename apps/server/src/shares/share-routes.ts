@@ -123,6 +123,8 @@ export const shareRoutes: FastifyPluginCallbackZod<Dependencies> = (app, depende
       const fileName = share?.snapshot.customBoard?.photoFileName;
       if (!share || !fileName) throw createPhotoNotFoundError();
       const content = await getPhoto(database, { ownerId: share.ownerId, fileName });
+      // Anyone with the code may see the photo, so an image element on another origin may too.
+      reply.header('cross-origin-resource-policy', 'cross-origin');
       return reply.type('image/jpeg').send(content);
     },
   );

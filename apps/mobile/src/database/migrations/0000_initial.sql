@@ -22,7 +22,7 @@ CREATE TABLE `archived_records` (
 CREATE TABLE `outbox` (
 	`collection` text NOT NULL,
 	`id` text NOT NULL,
-	`rejection_message` text,
+	`rejection_code` text,
 	PRIMARY KEY(`collection`, `id`)
 );
 --> statement-breakpoint

@@ -104,8 +104,8 @@ describe('sign-out and deletion', () => {
   });
 
   it.each([
-    ['Delete, keep it on this phone', 1],
-    ['Delete, erase it here too', 0],
+    ['Delete online only', 1],
+    ['Delete online and on this phone', 0],
   ])('deletes the account with "%s", which leaves %i plans', async (choice, planCount) => {
     const { api, database } = await renderSignedIn();
 
@@ -121,7 +121,7 @@ describe('sign-out and deletion', () => {
     await setOnline(services, false);
 
     await press('Delete account');
-    await press('Delete, erase it here too');
+    await press('Delete online and on this phone');
 
     expect(screen.getByText('Couldn’t delete your account')).toBeOnTheScreen();
     expect(await listRecords(services.database, 'plans')).toHaveLength(1);

@@ -1,5 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { HttpError, OfflineError } from '../../services/http/http-client';
 import { Banner } from '../../ui/banner';
@@ -18,6 +19,11 @@ function describeCause(error: Error): string {
 }
 
 export function SignInFailure({ error }: { error: Error | null }): ReactNode {
+  // On a small phone the keyboard would cover the banner.
+  useEffect(() => {
+    if (error) Keyboard.dismiss();
+  }, [error]);
+
   if (!error) return null;
   return (
     <Banner

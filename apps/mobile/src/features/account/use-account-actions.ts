@@ -57,10 +57,10 @@ export function useConfirmDeletion(): {
     const keepsRecords = await askChoice({
       title: 'Delete your account?',
       message:
-        'Everything saved online is deleted for good, and your shared links stop working. A subscription isn’t cancelled. What about the training on this phone?',
+        'Everything saved online is deleted for good, and your shared links stop working. A subscription isn’t cancelled. You can keep your training on this phone.',
       options: [
-        { value: true, label: 'Delete, keep it on this phone', variant: 'destructive' },
-        { value: false, label: 'Delete, erase it here too', variant: 'destructive' },
+        { value: true, label: 'Delete online only', variant: 'destructive' },
+        { value: false, label: 'Delete online and on this phone', variant: 'destructive' },
       ],
     });
     if (keepsRecords !== null) mutate(keepsRecords);

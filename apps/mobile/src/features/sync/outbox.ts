@@ -30,7 +30,7 @@ export function listPendingBoards({ orm }: DatabaseReader): Promise<PendingRecor
     .select(ROW_COLUMNS)
     .from(outbox)
     .innerJoin(records, JOINS_RECORD)
-    .where(and(isNull(outbox.rejectionMessage), eq(outbox.collection, 'boards')));
+    .where(and(isNull(outbox.rejectionCode), eq(outbox.collection, 'boards')));
 }
 
 /** Groups the other pending records, smallest first, so that a slow upload delays no other. */
@@ -40,7 +40,7 @@ export async function listPendingBatches({ orm }: DatabaseReader): Promise<Recor
     .select({ collection: outbox.collection, id: outbox.id, bodyLength })
     .from(outbox)
     .innerJoin(records, JOINS_RECORD)
-    .where(and(isNull(outbox.rejectionMessage), ne(outbox.collection, 'boards')))
+    .where(and(isNull(outbox.rejectionCode), ne(outbox.collection, 'boards')))
     .orderBy(bodyLength);
 
   const batches: RecordKey[][] = [];
@@ -96,8 +96,8 @@ export async function applyUploadResult(
     await putRecord(transaction, sent.collection, record as SyncedRecord, version);
   }
   if (result.status === 'rejected') {
-    const rejectionMessage = result.error.message;
-    await orm.update(outbox).set({ rejectionMessage }).where(matchRecord(outbox, sent));
+    const rejectionCode = result.error.code;
+    await orm.update(outbox).set({ rejectionCode }).where(matchRecord(outbox, sent));
   } else {
     await orm.delete(outbox).where(matchRecord(outbox, sent));
   }
@@ -108,8 +108,8 @@ export async function applyUploadResult(
 export async function clearRejections(transaction: Transaction): Promise<void> {
   const clearedEntries = await transaction.orm
     .update(outbox)
-    .set({ rejectionMessage: null })
-    .where(isNotNull(outbox.rejectionMessage))
+    .set({ rejectionCode: null })
+    .where(isNotNull(outbox.rejectionCode))
     .returning({ id: outbox.id });
   if (clearedEntries.length > 0) transaction.markChanged('outbox');
 }

@@ -113,7 +113,20 @@ it('names a rejected record in Settings', async () => {
   await savePlan(services, plan);
   await waitForUpload();
 
-  expect(screen.getByText(/^Plan “Too long”: /)).toBeOnTheScreen();
+  expect(screen.getByText(/^Plan “Too long” wasn’t accepted/)).toBeOnTheScreen();
+});
+
+it('uploads a rejected record on Try again', async () => {
+  const services = await renderApp({ url: '/settings', prepare: signIn });
+  const plan = buildPlan();
+  services.api.server.rejectedIds.add(plan.id);
+  await savePlan(services, plan);
+  await waitForUpload();
+  services.api.server.rejectedIds.clear();
+
+  await press('Try again');
+
+  expect(getServerAccount(services).records.size).toBe(1);
 });
 
 it('tells the user about a conflict copy', async () => {

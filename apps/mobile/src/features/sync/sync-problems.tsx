@@ -2,7 +2,9 @@ import type { CollectionName } from '@hangboard/core';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
 import { formatCount } from '../../ui/formatters';
+import { useSyncControls } from './sync-query';
 import { type RejectedRecord, useSyncStatus } from './sync-status';
 
 const COLLECTION_LABELS: Partial<Record<string, string>> = {
@@ -19,13 +21,23 @@ const COLLECTION_LABELS: Partial<Record<string, string>> = {
   maxTests: 'Max test',
 } satisfies Record<CollectionName, string>;
 
-function describeRejection({ collection, label, message }: RejectedRecord): string {
+const CAUSES_BY_CODE: Partial<Record<string, string>> = {
+  accountFull: 'doesn’t fit: your online storage is full.',
+  bodyTooLarge: 'is too large to save online.',
+  recordTooLarge: 'is too large to save online.',
+  invalidPhoto: 'has a damaged photo. Take a new one.',
+};
+const DEFAULT_CAUSE = 'wasn’t accepted. Check it for odd characters and save it again.';
+
+function describeRejection({ collection, label, errorCode }: RejectedRecord): string {
   const kind = COLLECTION_LABELS[collection] ?? 'Item';
-  return `${label === null ? kind : `${kind} “${label}”`}: ${message}`;
+  const subject = label === null ? kind : `${kind} “${label}”`;
+  return `${subject} ${CAUSES_BY_CODE[errorCode ?? ''] ?? DEFAULT_CAUSE}`;
 }
 
 /** Reports the records that the server refused, and those that need a newer app version. */
 export function SyncProblems(): ReactNode {
+  const { syncNow } = useSyncControls();
   const { data: status } = useSyncStatus();
   if (!status) return null;
   const { rejectedCount, firstRejectedRecords, unreadableCount } = status;
@@ -35,11 +47,10 @@ export function SyncProblems(): ReactNode {
         <Banner
           tone="warning"
           title={`${formatCount(rejectedCount, 'change')} saved only on this phone`}
-          message={[
-            ...firstRejectedRecords.map(describeRejection),
-            'Edit it, or tap Sync now to try again.',
-          ].join('\n')}
-        />
+          message={firstRejectedRecords.map(describeRejection).join('\n')}
+        >
+          <Button variant="link" size="small" label="Try again" onPress={syncNow} />
+        </Banner>
       )}
       {unreadableCount > 0 && (
         <Banner

@@ -37,14 +37,12 @@ export async function updateSyncState(transaction: Transaction, changes: SyncSta
 /** Makes the next sync upload and pull every record. Both are idempotent, so this is always safe. */
 export async function restartSync(transaction: Transaction): Promise<void> {
   const { orm } = transaction;
-  const rejectionMessage = sql<null>`null`.as('rejection_message');
+  const rejectionCode = sql<null>`null`.as('rejection_code');
   await orm.delete(outbox);
   await orm
     .insert(outbox)
     .select(
-      orm
-        .select({ collection: records.collection, id: records.id, rejectionMessage })
-        .from(records),
+      orm.select({ collection: records.collection, id: records.id, rejectionCode }).from(records),
     );
   transaction.markChanged('outbox');
   await clearLocalValue(transaction, SYNC_STATE);

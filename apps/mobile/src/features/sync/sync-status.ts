@@ -13,7 +13,7 @@ export interface RejectedRecord {
   collection: string;
   /** The record's name, title or date, if it has one. */
   label: string | null;
-  message: string | null;
+  errorCode: string | null;
 }
 
 export interface SyncStatus {
@@ -26,14 +26,14 @@ export interface SyncStatus {
 
 export async function readSyncStatus(reader: DatabaseReader): Promise<SyncStatus> {
   const { orm } = reader;
-  const isRejected = isNotNull(outbox.rejectionMessage);
+  const isRejected = isNotNull(outbox.rejectionCode);
   const label = sql<string | null>`coalesce(body ->> 'name', body ->> 'title', body ->> 'date')`;
   return {
     lastSyncedAtMs: (await readSyncState(reader)).lastSyncedAtMs ?? null,
-    pendingCount: await orm.$count(outbox, isNull(outbox.rejectionMessage)),
+    pendingCount: await orm.$count(outbox, isNull(outbox.rejectionCode)),
     rejectedCount: await orm.$count(outbox, isRejected),
     firstRejectedRecords: await orm
-      .select({ collection: outbox.collection, label, message: outbox.rejectionMessage })
+      .select({ collection: outbox.collection, label, errorCode: outbox.rejectionCode })
       .from(outbox)
       .innerJoin(records, JOINS_RECORD)
       .where(isRejected)
