@@ -51,7 +51,7 @@ export const BEGINNER_PLANS: readonly LibraryPlan[] = [
     goal: 'maxStrength',
     caution: CAUTIONS.light,
     purpose:
-      'Short, gentle sessions that get your fingers used to regular loading and leave you fresh for climbing. You never leave the ground.',
+      'Short, gentle sessions that get your fingers used to regular loading and leave you fresh for climbing. After the warm-up you never leave the ground.',
     basedOn:
       'Emil Abrahamsson’s no-hang routine, three times a week instead of twice a day, and without the two-finger grips.',
     deloadWeeks: [],

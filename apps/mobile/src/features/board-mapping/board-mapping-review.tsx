@@ -58,7 +58,7 @@ export function BoardMappingReview({
         <Text variant="display">{needsChoices ? 'Choose your grips' : 'Check the grips'}</Text>
         <Text color="textMuted">
           {needsChoices
-            ? 'No grip on this board is known to be a safe match. Choose once, and it applies to the whole plan.'
+            ? 'Where the depths on this board give no sure match, we don’t guess. Choose each grip once for the whole plan.'
             : 'These are the closest matches on this board. A change applies to the whole plan.'}
         </Text>
       </Column>

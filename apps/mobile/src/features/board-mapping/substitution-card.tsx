@@ -38,7 +38,7 @@ export function SubstitutionCard({
 }: SubstitutionCardProps): ReactNode {
   const colors = useColors();
   const { source, option } = substitution;
-  const sourceLabel = `${source.origin === 'board' ? 'Was' : 'For'} ${formatGripSource(source)}`;
+  const sourceLabel = `${source.origin === 'board' ? 'Before' : 'Needed'}: ${formatGripSource(source)}`;
   return (
     <Card isHighlighted={isExpanded && !option}>
       <Touchable aria-expanded={isExpanded} onPress={onExpand} style={styles.summary}>
@@ -54,15 +54,15 @@ export function SubstitutionCard({
       </Touchable>
       {isExpanded && (
         <>
+          <Text variant="caption" color="textMuted">
+            {formatChoicePrompt(substitution)}
+          </Text>
           <BoardView
             board={board}
             selectedGripIds={option ? [option.leftGripId, option.rightGripId] : []}
             onGripPress={onChoose}
             maxHeight={BOARD_MAX_HEIGHT}
           />
-          <Text variant="caption" color="textMuted">
-            {formatChoicePrompt(substitution)}
-          </Text>
         </>
       )}
       {listSubstitutionWarnings(substitution).map((warning) => (

@@ -7,17 +7,17 @@ import { formatGripSource } from './substitution-labels';
 export function useConfirmMissingGrips(
   substitutions: readonly GripSubstitution[],
 ): (action: () => void) => void {
-  const { askConfirmation } = useDialogs();
+  const { askChoice } = useDialogs();
   const missingLabels = substitutions
     .filter(({ option }) => !option)
     .map(({ source }) => formatGripSource(source).toLowerCase());
 
   return (action) => {
     if (missingLabels.length === 0) return action();
-    void askConfirmation({
+    void askChoice({
       title: 'Continue without every grip?',
       message: `Still to choose: ${missingLabels.join(', ')}. The timer won't show where to hang for those exercises.`,
-      confirmLabel: 'Continue without',
+      options: [{ value: true, label: 'Continue without' }],
       cancelLabel: 'Choose grips',
     }).then((isConfirmed) => {
       if (isConfirmed) action();

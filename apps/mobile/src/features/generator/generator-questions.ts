@@ -55,14 +55,14 @@ export const QUESTIONS: { [Key in keyof GeneratorAnswers]: Question<GeneratorAns
         label: 'Intermediate',
         symbol: [0.4, 0.7, 0],
         description:
-          'Two years of climbing, and you can hang a 20 mm edge for 15 seconds. About 6C to 7B (V5 to V7).',
+          'Two years of climbing, and you can hang a 20 mm edge for 15 seconds. About 6C to 7A+ (V5 to V7).',
       },
       {
         value: 'advanced',
         label: 'Advanced',
         symbol: [0.4, 0.7, 1],
         description:
-          'Two years on a hangboard, and you can hang 15 mm with added weight. About 7B+ (V8) and up.',
+          'Two years on a hangboard, and you can hang 15 mm with added weight. About 7B (V8) and up.',
       },
     ],
   },

@@ -3,7 +3,9 @@ import {
   type GripChoices,
   type LibraryPlan,
   listWeekSessions,
+  listWeekVolumes,
   mapPlanToBoard,
+  type Session,
 } from '@hangboard/core';
 import Download from 'lucide-react-native/icons/download';
 import Moon from 'lucide-react-native/icons/moon';
@@ -12,19 +14,28 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { ChipGroup } from '../../ui/chip-group';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { SectionHeader } from '../../ui/section-header';
-import { Stat, StatRow } from '../../ui/stat';
 import { SubstitutionList } from '../board-mapping/substitution-list';
 import { useConfirmMissingGrips } from '../board-mapping/use-confirm-missing-grips';
 import type { Board } from '../boards/board-queries';
+import { VolumeChart } from '../plans/volume-chart';
 import { BoardHeading, EntryCaution, EntryCredit, EntryHeading } from './entry-sections';
 import { LoadPercentNote } from './load-percent-note';
 import { SessionPreview } from './session-preview';
 import { useGetPlan } from './use-get-plan';
+
+/** Lists a session that repeats within a week once, with its count in the title. */
+function listDistinctSessions(sessions: readonly Session[]): Session[] {
+  return sessions.flatMap((session) => {
+    const repeats = sessions.filter(({ title }) => title === session.title);
+    if (repeats[0] !== session) return [];
+    return repeats.length === 1
+      ? session
+      : { ...session, title: `${session.title} × ${repeats.length}` };
+  });
+}
 
 interface LibraryPlanDetailsProps {
   entry: LibraryPlan;
@@ -60,29 +71,18 @@ export function LibraryPlanDetails({ entry, board }: LibraryPlanDetailsProps): R
       }
     >
       <EntryHeading entry={entry} />
-      <Card>
-        <StatRow>
-          <Stat value={String(plan.weeks)} label="Weeks" />
-          <Stat value={String(plan.sessionsPerWeek)} label="Days a week" />
-          <Stat value={String(plan.sessions.length)} label="Sessions" />
-        </StatRow>
-      </Card>
       <EntryCaution entry={entry} />
-      <SectionHeader title={`Week ${week}`} />
-      <ChipGroup
-        isScrollable
-        label="Week"
-        options={Array.from({ length: plan.weeks }, (_, i) => ({
-          value: i + 1,
-          label: String(i + 1),
-        }))}
-        value={week}
-        onChange={setWeek}
+      <VolumeChart
+        volumes={listWeekVolumes(plan)}
+        selectedWeek={week}
+        onSelectWeek={setWeek}
+        summary={`${plan.sessionsPerWeek} days a week`}
       />
+      <SectionHeader title={`Week ${week} of ${plan.weeks}`} />
       {sessions.length === 0 && (
         <Banner icon={Moon} title="Rest week" message="No hangboard. Easy climbing is fine." />
       )}
-      {sessions.map(({ id, title, exercises }) => (
+      {listDistinctSessions(sessions).map(({ id, title, exercises }) => (
         <SessionPreview key={id} title={title} exercises={exercises} board={board} />
       ))}
       <LoadPercentNote exercises={plan.sessions.flatMap((session) => session.exercises)} />

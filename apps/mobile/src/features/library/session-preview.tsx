@@ -1,10 +1,9 @@
 import { calculateDurationSec, type Exercise, findExerciseGrips } from '@hangboard/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '../../ui/card';
 import { formatDuration } from '../../ui/formatters';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useFormatters } from '../../ui/use-formatters';
 import type { Board } from '../boards/board-queries';
@@ -35,15 +34,13 @@ export function SessionPreview({ title, exercises, board }: SessionPreviewProps)
 
   return (
     <Card>
-      <Row gap="md" align="baseline">
-        <Text variant="headline" style={styles.title}>
-          {title}
-        </Text>
+      <Column>
+        <Text variant="headline">{title}</Text>
         <Text variant="caption" color="textMuted">
           {formatDuration(calculateDurationSec(exercises, leadInSec))}
           {warmUpCount > 0 && ' with warm-up'}
         </Text>
-      </Row>
+      </Column>
       <IntervalProfile exercises={exercises} height={36} />
       {groups.map((group, groupIndex) => (
         <Column key={groupIndex}>
@@ -59,7 +56,3 @@ export function SessionPreview({ title, exercises, board }: SessionPreviewProps)
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

@@ -21,18 +21,15 @@ export function useGetPlan(): { getPlan: (plan: PlanDraft) => void; isBusy: bool
     },
   );
 
-  async function openPlan(planId: string, trainingWeekdays?: number[]): Promise<void> {
-    if (trainingWeekdays) await offerTargetDays(trainingWeekdays);
-    router.replace(`/plans/${planId}`);
-  }
-
   return {
     isBusy: isPending || isSuccess,
     getPlan: (plan) =>
       mutate(plan, {
         onSuccess: ({ planId, activeSchedule }) => {
-          const isActive = activeSchedule?.plan.id === planId;
-          void openPlan(planId, isActive ? activeSchedule.schedule.trainingWeekdays : undefined);
+          router.dismissTo('/plans');
+          router.push(`/plans/${planId}`);
+          if (activeSchedule?.plan.id === planId)
+            void offerTargetDays(activeSchedule.schedule.trainingWeekdays);
         },
       }),
   };

@@ -124,7 +124,7 @@ export const TECHNIQUE_TIPS: readonly Tip[] = [
       },
       {
         heading: 'One change at a time',
-        text: 'Add a set, or add a little weight, or move to a smaller edge. Never do two at once. A step of 1 to 2 kg (2 to 4 lb) or 1 to 2 mm is plenty. When you move to a smaller edge, take the added weight off and build up again.',
+        text: 'When you go beyond your plan, add a set, or a little weight, or move to a smaller edge, but not all at once. A step of 1 to 2 kg (2 to 4 lb) or 1 to 2 mm is plenty. When you move to a smaller edge, take the added weight off and build up again.',
       },
       {
         heading: 'Keep the light weeks light',

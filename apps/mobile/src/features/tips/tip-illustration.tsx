@@ -46,7 +46,7 @@ function GripPositionComparison(): ReactNode {
     <Row justify="space-around" isFlexible>
       {COMPARED_POSITIONS.map(({ position, label }) => (
         <Column key={position} gap="sm" align="center">
-          <GripPositionIllustration position={position} size={80} />
+          <GripPositionIllustration position={position} size={76} />
           <Text variant="captionStrong" color="textMuted" maxFontSizeMultiplier={1}>
             {label}
           </Text>

@@ -13,7 +13,7 @@ export function WarmUpDrawing(): ReactNode {
   const colors = useColors();
   return (
     <>
-      <Stroke path="M22 50 H44 L52 34 L62 66 L72 22 L82 50 H104" color="accent" width={3} />
+      <Stroke path="M22 38 H44 L52 24 L62 52 L72 14 L82 38 H104" color="accent" width={3} />
       {WARM_UP_PERCENTS.map((percent, stepIndex) => {
         const isWorkingSet = percent === 100;
         const x = 22 + stepIndex * 57;
