@@ -1,12 +1,14 @@
-import { buildExercise, buildWorkout, buildWorkoutExercise } from '@hangboard/core/testing';
-import { expect, type Page, test } from '@playwright/test';
-
 import {
   buildActivePlanRecords,
   buildBodyWeight,
   buildEdgeWorkout,
+  buildExercise,
   buildMaxTest,
-} from '../../apps/mobile/test/progress-records';
+  buildWorkout,
+  buildWorkoutExercise,
+} from '@hangboard/core/testing';
+import { expect, type Page, test } from '@playwright/test';
+
 import { captureScreen } from '../support/capture-screen';
 import { navigateTo, openApp } from '../support/open-app';
 

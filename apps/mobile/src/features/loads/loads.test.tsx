@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
-
 import {
   buildActivePlanRecords,
   buildBodyWeight,
   buildEdgeWorkout,
   buildMaxTest,
-} from '../../../test/progress-records';
+} from '@hangboard/core/testing';
+import { screen } from '@testing-library/react-native';
+
 import { press, renderApp, restartApp, typeText } from '../../../test/render-app';
 import { listRecords } from '../../database/record-store';
 import { readCheckpoint } from '../runner/runner-repository';

@@ -1,8 +1,8 @@
 import type { Workout } from '@hangboard/core';
+import { buildEdgeWorkout } from '@hangboard/core/testing';
 
 import { seedApp } from '../../../dev/seed-app';
 import { createTestServices } from '../../../test/create-test-services';
-import { buildEdgeWorkout } from '../../../test/progress-records';
 import { deleteRecord } from '../../database/record-store';
 import { listStrengthPoints, readProgressOverview } from './progress-queries';
 import { countRecordWorkouts, listPersonalRecords } from './record-queries';

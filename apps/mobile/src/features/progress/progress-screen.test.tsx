@@ -1,6 +1,6 @@
+import { buildEdgeWorkout } from '@hangboard/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildEdgeWorkout } from '../../../test/progress-records';
 import { press, renderApp } from '../../../test/render-app';
 
 function openProgress(...workouts) {

@@ -1,12 +1,12 @@
 import { convertToEpochDay, TRAIN_HABIT_ID } from '@hangboard/core';
-import { buildWorkout } from '@hangboard/core/testing';
-
-import { createTestServices } from '../../../test/create-test-services';
 import {
   buildActivePlanRecords,
   buildEdgeExercise,
   buildEdgeWorkout,
-} from '../../../test/progress-records';
+  buildWorkout,
+} from '@hangboard/core/testing';
+
+import { createTestServices } from '../../../test/create-test-services';
 import type { Database } from '../../database/database';
 import { deleteRecord, findRecord, saveRecord } from '../../database/record-store';
 import { workoutSets } from '../../database/workout-tables';

@@ -1,10 +1,6 @@
+import { buildActivePlanRecords, buildBodyWeight, buildEdgeWorkout } from '@hangboard/core/testing';
 import { screen } from '@testing-library/react-native';
 
-import {
-  buildActivePlanRecords,
-  buildBodyWeight,
-  buildEdgeWorkout,
-} from '../../../test/progress-records';
 import { advanceTime, flushUpdates, press, renderApp, typeText } from '../../../test/render-app';
 import { listRecords } from '../../database/record-store';
 

@@ -1,5 +1,4 @@
-import { findBuiltInBoard, INITIAL_BOARD_ID } from '@hangboard/boards';
-import { ACTIVE_PLAN_RECORD_ID, type Exercise, findGripPair, type MaxTest } from '@hangboard/core';
+import { ACTIVE_PLAN_RECORD_ID, type Exercise, type MaxTest } from '../src';
 import {
   buildExercise,
   buildPlan,
@@ -7,11 +6,14 @@ import {
   buildWorkout,
   buildWorkoutExercise,
   createTestId,
-} from '@hangboard/core/testing';
+} from './builders';
 
 const RECORD_FIELDS = { updatedAt: '2026-11-01T09:00:00.000Z', deleted: false };
-const GRIPS = findBuiltInBoard(INITIAL_BOARD_ID)?.grips ?? [];
-const EDGE_20_MM = findGripPair(GRIPS, GRIPS.find(({ number }) => number === 10)?.id ?? '');
+/** Grip 10 of the Beastmaker 1000, whose ids never change. */
+const EDGE_20_MM = {
+  leftGripId: 'caf1cb5a-c0cc-4fbe-9212-cab90bb1b79a',
+  rightGripId: 'b4ee1c58-997c-4419-9a8d-c38bd417d9af',
+};
 
 /** Two sets of two 5 s hangs on the 20 mm edge, which take 24 s. */
 export function buildEdgeExercise(overrides: Partial<Exercise> = {}) {
