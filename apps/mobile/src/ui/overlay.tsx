@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
-import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface OverlayProps {
+  /** Names the overlay for screen readers. */
+  label?: string;
   /** Called for Android's back button. */
   onDismiss: () => void;
   children: ReactNode;
@@ -14,7 +15,7 @@ interface OverlayProps {
  * Covers the whole window while it is mounted. iOS presents one modal view controller at a time
  * and drops a second without an error, so there it uses a window overlay, which always stacks.
  */
-export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
+export function Overlay({ label = 'Dialog', onDismiss, children }: OverlayProps): ReactNode {
   // An open keyboard would cover the overlay's buttons.
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -27,7 +28,13 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
     );
   }
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onDismiss}
+    >
       {content}
     </Modal>
   );

@@ -34,7 +34,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay onDismiss={onDismiss}>
+    <Overlay label={title} onDismiss={onDismiss}>
       <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={styles.scrim}>
         <Pressable
           aria-hidden
