@@ -6,12 +6,23 @@ import { openApp } from '../support/open-app';
 import { buildActivePlanRecords, buildGeneratedPlan } from '../support/plan-records';
 
 const START_DATE = '2026-12-28';
-const WORKOUT_DATES = ['2026-12-28', '2026-12-30', '2027-01-01', '2027-01-04', '2027-01-06', '2027-01-08', '2027-01-11', '2027-01-13'];
+const WORKOUT_DATES = [
+  '2026-12-28',
+  '2026-12-30',
+  '2027-01-01',
+  '2027-01-04',
+  '2027-01-06',
+  '2027-01-08',
+  '2027-01-11',
+  '2027-01-13',
+];
 
 const plan = buildGeneratedPlan();
 const records = buildActivePlanRecords(plan, START_DATE, WORKOUT_DATES);
 const shortPlan = buildGeneratedPlan({ weeks: 2, sessions: plan.sessions.slice(0, 6) });
-const emptySessionPlan = buildPlan({ sessions: [buildSession({ title: 'Session 1', exercises: [] })] });
+const emptySessionPlan = buildPlan({
+  sessions: [buildSession({ title: 'Session 1', exercises: [] })],
+});
 
 const STATES: ({ name: string; text: string } & Parameters<typeof openApp>[1])[] = [
   { name: 'no-plan', text: 'No plan yet' },

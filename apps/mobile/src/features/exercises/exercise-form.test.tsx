@@ -1,7 +1,7 @@
 import { findBuiltInBoard, INITIAL_BOARD_ID } from '@hangboard/boards';
 import { convertToKg, type Exercise } from '@hangboard/core';
 import { buildExercise, buildPlan, buildSession } from '@hangboard/core/testing';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import type { TestServices } from '../../../test/create-test-services';
 import { press, renderApp, typeText } from '../../../test/render-app';
@@ -35,9 +35,10 @@ describe('grips', () => {
   it('acceptance 3: a built-in board has no drawn numbers over its image', async () => {
     await openForm();
     await press(/^Grip 10, left/);
-    expect(screen.getByRole('img', { name: /Beastmaker 1000/ })).toBeOnTheScreen();
-    expect(screen.queryAllByTestId('grip-marker', { includeHiddenElements: true })).toEqual([]);
-    expect(screen.queryAllByText(/^\d+$/, { includeHiddenElements: true }).length).toBe(1);
+    const boardImage = within(screen.getByRole('img', { name: /Beastmaker 1000/ }));
+    const options = { includeHiddenElements: true };
+    expect(boardImage.queryAllByTestId('grip-marker', options)).toEqual([]);
+    expect(boardImage.queryAllByText(/\d/, options)).toEqual([]);
   });
 
   it('selects a matching pair with one tap', async () => {

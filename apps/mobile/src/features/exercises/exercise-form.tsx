@@ -89,6 +89,8 @@ interface ExerciseFormProps extends SessionProps {
   onDelete?: () => void;
   /** Asks before unsaved changes are left behind. */
   hasDiscardPrompt?: boolean;
+  /** Puts the intervals above the board. */
+  isTimingFirst?: boolean;
   /** Shown above the fields. */
   children?: ReactNode;
 }
@@ -102,6 +104,7 @@ export function ExerciseForm({
   onSubmit,
   onDelete,
   hasDiscardPrompt = false,
+  isTimingFirst = false,
   children,
   ...sessionProps
 }: ExerciseFormProps): ReactNode {
@@ -144,8 +147,9 @@ export function ExerciseForm({
     >
       {children}
       <KindField form={form} />
+      {isTimingFirst && <TimingFields form={form} />}
       <GripFields form={form} board={board} />
-      <TimingFields form={form} />
+      {!isTimingFirst && <TimingFields form={form} />}
       <LoadFields form={form} />
       <GripPositionField form={form} />
       <OptionFields form={form} />

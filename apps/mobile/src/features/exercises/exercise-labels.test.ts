@@ -10,7 +10,10 @@ const edge = buildGrip();
 describe('formatExerciseTitle', () => {
   it.each<[Partial<Exercise>, string]>([
     [{ gripPosition: 'halfCrimp' }, '20 mm edge · half crimp'],
-    [{ movement: 'lift', handMode: 'alternating' }, 'No-hang lift · 20 mm edge · alternating hands'],
+    [
+      { movement: 'lift', handMode: 'alternating' },
+      'No-hang lift · 20 mm edge · alternating hands',
+    ],
     [{ movement: 'other', movementName: 'Shrugs' }, 'Shrugs · 20 mm edge'],
   ])('names %o', (overrides, expectedTitle) => {
     const grips = { leftGrip: edge, rightGrip: edge };

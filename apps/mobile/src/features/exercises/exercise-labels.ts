@@ -78,6 +78,7 @@ export function formatExerciseVolume(exercise: Exercise): string {
   const setPrefix = sets > 1 ? `${sets} sets of ` : '';
   if (isCountedMovement(exercise) && !isToFailure) return setPrefix + formatCount(reps, 'rep');
   const repLabel = isToFailure ? 'to failure' : `${hangSec} s`;
+  if (sets === 1 && reps === 1) return repLabel;
   return reps === 1 ? `${sets} × ${repLabel}` : `${setPrefix}${reps} × ${repLabel}`;
 }
 

@@ -1,6 +1,7 @@
 import { findGripPair, formatGrip, type Grip, type HandMode } from '@hangboard/core';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
@@ -20,6 +21,7 @@ type Side = 'left' | 'right';
 const GRIP_FIELDS = { left: 'leftGripId', right: 'rightGripId' } as const;
 const BOTH_SIDES: Side[] = ['left', 'right'];
 const BOARD_MAX_HEIGHT = 260;
+const HAND_BUTTON_MIN_WIDTH = 112;
 const HAND_MODE_OPTIONS: { value: HandMode; label: string }[] = [
   { value: 'both', label: 'Both' },
   { value: 'left', label: 'Left' },
@@ -36,6 +38,7 @@ interface HandButtonProps {
 
 function HandButton({ side, grip, isSelected, onPress }: HandButtonProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const gripLabel = grip ? `${grip.number} · ${formatGrip(grip)}` : 'No grip';
   return (
     <Touchable
@@ -43,7 +46,11 @@ function HandButton({ side, grip, isSelected, onPress }: HandButtonProps): React
       aria-checked={isSelected}
       aria-label={`${HAND_MODE_LABELS[side]}: ${gripLabel}`}
       onPress={onPress}
-      style={[styles.hand, isSelected && styles.selectedHand]}
+      style={[
+        styles.hand,
+        isSelected && styles.selectedHand,
+        { flexBasis: HAND_BUTTON_MIN_WIDTH * fontScale },
+      ]}
     >
       <Text variant="overline" color={isSelected ? 'accent' : 'textMuted'}>
         {HAND_MODE_LABELS[side]}
@@ -113,7 +120,7 @@ export function GripFields({ form, board }: ExerciseFieldsProps & { board: Board
       <Text variant="caption" color="textMuted" align="center" aria-live="polite">
         {getHint()}
       </Text>
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" isWrapping>
         {sides.map((side) => (
           <HandButton
             key={side}
@@ -142,7 +149,7 @@ export function GripFields({ form, board }: ExerciseFieldsProps & { board: Board
 
 const useStyles = createThemedStyles((colors) => ({
   hand: {
-    flex: 1,
+    flexGrow: 1,
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.field,

@@ -25,7 +25,9 @@ function openHome(today: string, workoutDates: string[] = [], plan: Plan = twoSe
     tier: 'yearly',
     records: { plans: [plan], workouts },
     prepare: ({ database }) =>
-      database.write((transaction) => activatePlan(transaction, { planId: plan.id, today: MONDAY })),
+      database.write((transaction) =>
+        activatePlan(transaction, { planId: plan.id, today: MONDAY }),
+      ),
   });
 }
 

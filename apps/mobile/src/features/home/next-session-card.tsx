@@ -2,6 +2,7 @@ import type { UpcomingSession } from '@hangboard/core';
 import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useDatabaseMutation } from '../../database/database-hooks';
 import { useToday } from '../../services/calendar-context';
@@ -21,6 +22,9 @@ import { formatScheduleDate } from '../schedule/schedule-labels';
 import type { ScheduledPlan } from '../schedule/schedule-queries';
 import { setSessionSkipped } from '../schedule/schedule-repository';
 
+/** In a lower window, Start comes before the board, so that it shows without scrolling. */
+const MIN_FULL_LAYOUT_HEIGHT = 720;
+
 interface NextSessionCardProps {
   scheduledPlan: ScheduledPlan;
   nextSession: UpcomingSession;
@@ -34,7 +38,7 @@ function getStatusNote(
     return `This was due on ${formatters.formatDate(missedDate, 'medium')}. Your plan has moved later, and nothing is lost.`;
   }
   if (status === 'doneToday') return "Today's session is logged. Let your fingers recover.";
-  return status === 'restDay' ? 'Nothing is due today. Fingers get stronger as they rest.' : null;
+  return status === 'restDay' ? 'Nothing is due today. Rest builds strength.' : null;
 }
 
 export function NextSessionCard({
@@ -48,6 +52,9 @@ export function NextSessionCard({
   const showToast = useShowToast();
   const { mutate: saveSkipped } = useDatabaseMutation(setSessionSkipped);
   const { plan, status } = scheduledPlan;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
+  const overview = <SessionOverview exercises={session.exercises} boardId={plan.boardId} />;
   const isEmpty = session.exercises.length === 0;
   const isDue = status === 'trainingDay' || status === 'behind';
   const note = isEmpty
@@ -83,7 +90,7 @@ export function NextSessionCard({
           <ChevronRight size={20} color={colors.textMuted} />
         </Row>
       </Touchable>
-      <SessionOverview exercises={session.exercises} boardId={plan.boardId} />
+      {!isCompact && overview}
       {note !== null && <Text variant="caption">{note}</Text>}
       <Column>
         <StartSessionButton
@@ -95,6 +102,7 @@ export function NextSessionCard({
           <Button variant="link" size="small" label="Skip this session" onPress={skipSession} />
         )}
       </Column>
+      {isCompact && overview}
     </Card>
   );
 }

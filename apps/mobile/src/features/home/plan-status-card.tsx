@@ -53,7 +53,7 @@ function FinishedPlanCard({ scheduledPlan }: { scheduledPlan: ScheduledPlan }): 
       <EmptyState
         icon={Trophy}
         title={`You finished ${scheduledPlan.plan.name}`}
-        message={`${doneCount} done. Take an easy week, then go again or try something new.`}
+        message={`${doneCount} done. Go again, or try something new.`}
       >
         <RepeatPlanButton key={scheduledPlan.plan.id} scheduledPlan={scheduledPlan} />
         <Button

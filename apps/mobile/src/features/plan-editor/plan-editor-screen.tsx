@@ -3,6 +3,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '../../ui/button';
 import { formatCount } from '../../ui/formatters';
@@ -13,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { TextField } from '../../ui/text-field';
 import { useBoard } from '../boards/board-queries';
+import { formatPlanLength } from '../plans/plan-labels';
 import { VolumeChart } from '../plans/volume-chart';
 import { usePlanEditor } from './editor-context';
 import { MissingBoardBanner } from './missing-board-banner';
@@ -27,6 +29,8 @@ export function PlanEditorScreen(): ReactNode {
   const { data: board } = useBoard(plan.boardId);
   const { save, isSaving } = useSaveDraft();
   const nameInput = useRef<TextInput>(null);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasScrolledToSession = useRef(false);
   const [isLengthSheetOpen, setIsLengthSheetOpen] = useState(false);
   const [selectedWeek, setSelectedWeek] = useState(
     () =>
@@ -40,6 +44,11 @@ export function PlanEditorScreen(): ReactNode {
     router.navigate(`/plan-editor/${plan.id}/board`);
   }
 
+  function scrollToInitialSession(y: number): void {
+    if (!hasScrolledToSession.current) scrollView.current?.scrollTo({ y });
+    hasScrolledToSession.current = true;
+  }
+
   function saveIfValid(): void {
     if (nameError) nameInput.current?.focus();
     else if (board === null) chooseBoard();
@@ -48,6 +57,7 @@ export function PlanEditorScreen(): ReactNode {
 
   return (
     <Screen
+      scrollRef={scrollView}
       header={
         <ScreenHeader
           title={baseUpdatedAt === null ? 'New plan' : 'Edit plan'}
@@ -68,10 +78,14 @@ export function PlanEditorScreen(): ReactNode {
       />
       {board === null && <MissingBoardBanner />}
       <RowGroup>
-        <ListRow title="Board" value={board ? formatBoardName(board) : ''} onPress={chooseBoard} />
+        <ListRow
+          title="Board"
+          subtitle={board ? formatBoardName(board) : undefined}
+          onPress={chooseBoard}
+        />
         <ListRow
           title="Length"
-          value={`${formatCount(plan.weeks, 'week')} · ${plan.sessionsPerWeek} a week`}
+          subtitle={formatPlanLength(plan)}
           onPress={() => setIsLengthSheetOpen(true)}
         />
       </RowGroup>
@@ -87,6 +101,7 @@ export function PlanEditorScreen(): ReactNode {
           week={week}
           grips={board?.grips ?? []}
           initialSessionId={params.sessionId}
+          onInitialSessionLayout={scrollToInitialSession}
         />
       )}
       {isLengthSheetOpen && <PlanLengthSheet onDismiss={() => setIsLengthSheetOpen(false)} />}

@@ -5,7 +5,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -76,6 +76,7 @@ function AddButtons({ session, grips }: SessionProps): ReactNode {
 interface SessionEditorCardProps extends SessionProps {
   isExpanded: boolean;
   onToggle: () => void;
+  onLayout: ViewProps['onLayout'];
 }
 
 export function SessionEditorCard({
@@ -83,6 +84,7 @@ export function SessionEditorCard({
   grips,
   isExpanded,
   onToggle,
+  onLayout,
 }: SessionEditorCardProps): ReactNode {
   const colors = useColors();
   const { leadInSec } = useSettings();
@@ -90,7 +92,7 @@ export function SessionEditorCard({
   const hasExercises = session.exercises.length > 0;
 
   return (
-    <Card>
+    <Card onLayout={onLayout}>
       <Row gap="sm">
         <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
           <Column isFlexible>

@@ -25,9 +25,16 @@ interface WeekEditorProps {
   grips: readonly Grip[];
   /** The session that starts expanded, if it is in `week`; otherwise the first one does. */
   initialSessionId?: string;
+  /** Receives the offset of that session's card in the screen's content. */
+  onInitialSessionLayout: (y: number) => void;
 }
 
-export function WeekEditor({ week, grips, initialSessionId }: WeekEditorProps): ReactNode {
+export function WeekEditor({
+  week,
+  grips,
+  initialSessionId,
+  onInitialSessionLayout,
+}: WeekEditorProps): ReactNode {
   const { createId } = useServices();
   const { plan, editPlan } = usePlanEditor();
   const sessions = listWeekSessions(plan, week);
@@ -84,6 +91,9 @@ export function WeekEditor({ week, grips, initialSessionId }: WeekEditorProps): 
           session={session}
           grips={grips}
           isExpanded={session === expandedSession}
+          onLayout={({ nativeEvent }) => {
+            if (session.id === initialSessionId) onInitialSessionLayout(nativeEvent.layout.y);
+          }}
           onToggle={() => setSelectedSessionId(session === expandedSession ? null : session.id)}
         />
       ))}

@@ -16,7 +16,9 @@ const BOARD_MAX_HEIGHT = 110;
 export function FirstPlanCard({ title }: { title: string }): ReactNode {
   const router = useRouter();
   const openPlanEditor = useOpenPlanEditor();
-  const { data: board } = useDefaultBoard();
+  const { data: board, isPending } = useDefaultBoard();
+  // The buttons must not move when the board arrives.
+  if (isPending) return null;
   return (
     <Card>
       <EmptyState

@@ -79,7 +79,7 @@ describe('Plans tab', () => {
     const boardId = createDeterministicId('board', 'beastmaker-2000');
     const { database } = await choosePlanAction('Change board');
     await typeText('Search boards', 'Beastmaker 2000');
-    await press(/^Beastmaker 2000/);
+    await press(/^Beastmaker 2000/, 'radio');
     await press('Use this board');
     const [storedPlan] = await listRecords(database, 'plans');
     expect(storedPlan.boardId).toBe(boardId);

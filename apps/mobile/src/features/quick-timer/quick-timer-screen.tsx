@@ -49,6 +49,7 @@ export function QuickTimerScreen(): ReactNode {
 
   return (
     <ExerciseForm
+      isTimingFirst
       key={board.id}
       title={TITLE}
       exercise={restrictToBoard(lastExerciseQuery.data ?? defaultExercise, board)}
