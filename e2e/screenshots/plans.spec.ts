@@ -131,3 +131,33 @@ test('plans: editing', async ({ page }) => {
   await expect(page.getByText('Edit exercise')).toBeVisible();
   await captureScreen(page, 'exercise-form');
 });
+
+test('plans: a plan that changed under its draft', async ({ page }) => {
+  const sessionId = plan.sessions[2]?.id;
+  await openApp(page, { path: `/plan-editor/${plan.id}?sessionId=${sessionId}`, records });
+  await expect(page.getByText('Add exercise')).toBeInViewport();
+  await captureScreen(page, 'editor-linked-session');
+
+  await page.getByRole('textbox', { name: 'Plan name' }).fill('Spring finger strength');
+  await page.evaluate((newerPlan) => previewControls.seedApp({ records: { plans: [newerPlan] } }), {
+    ...plan,
+    updatedAt: '2027-01-15T16:00:00.000Z',
+  });
+  await press(page, 'Save plan');
+  await expect(page.getByText('Keep both versions')).toBeVisible();
+  await captureScreen(page, 'editor-conflict');
+});
+
+test('plans: changing the board', async ({ page }) => {
+  await openApp(page, { path: `/plan-editor/${plan.id}`, records });
+  await press(page, /^Board/);
+  await page.getByRole('textbox', { name: 'Search boards' }).fill('Beastmaker');
+  await captureScreen(page, 'editor-board-list');
+
+  await page.getByRole('radio', { name: /^Beastmaker 2000/ }).click();
+  await expect(page.getByText('Use this board')).toBeVisible();
+  await captureScreen(page, 'editor-board-review');
+
+  await press(page, 'Use this board');
+  await expect(page.getByRole('button', { name: /^Board\s*Beastmaker 2000/ })).toBeVisible();
+});
