@@ -64,6 +64,7 @@ test('runner phases', async ({ page }) => {
 
   await stepRunnerClock(page, 73);
   await page.getByRole('checkbox', { name: 'Rep 5' }).click();
+  await expect(page.getByText(/^Last time/)).toBeVisible();
   await captureScreen(page, 'runner-set-rest');
   await captureScreen(page, 'runner-set-rest-landscape', { isLandscape: true });
 });
@@ -139,6 +140,9 @@ test('max-hang test', async ({ page }) => {
   await openApp(page, { path: '/max-test', tier: 'yearly', settings: { weightUnit: 'kg' } });
   await expect(page.getByText('Find your maximum')).toBeVisible();
   await captureScreen(page, 'max-test');
+  await pressButton(page, 'Enter your body weight');
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await expect(page.getByRole('button', { name: 'Start test' })).toBeVisible();
   await page.getByText(/^Start with a load/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'max-test-loads');
 

@@ -22,7 +22,7 @@ function buildExercises(overrides: Partial<MaxTestOptions> = {}) {
     movement: 'hang',
     isPerHand: false,
     firstAttemptKg: 10,
-    weightUnit: 'kg',
+    incrementKg: 1,
     ...overrides,
   };
   return createMaxTestExercises(options, createTestId);
@@ -37,7 +37,7 @@ function runMaxTest(outcomes: AttemptOutcome[], overrides: Partial<MaxTestOption
   while (state.status === 'running') {
     state = advanceRunner(program, state, 1000);
     const outcome = isAwaitingOutcome(state) ? pendingOutcomes.shift() : undefined;
-    if (outcome) state = reportAttemptOutcome(program, state, outcome, 'kg');
+    if (outcome) state = reportAttemptOutcome(program, state, outcome, overrides.incrementKg ?? 1);
   }
   const workout = createWorkoutDraft(session, state);
   const attemptLoadsKg = workout.exercises
@@ -66,6 +66,11 @@ describe('the max-hang test', () => {
 
   it('adds 5 kg after an easy attempt and 2 kg after a hard one', () => {
     expect(runMaxTest(['easy', 'hard', 'failed']).attemptLoadsKg).toEqual([10, 15, 17]);
+  });
+
+  it('changes the load only by multiples of the smallest weight', () => {
+    const { attemptLoadsKg } = runMaxTest(['hard', 'failed'], { incrementKg: 1.25 });
+    expect(attemptLoadsKg).toEqual([10, 12.5]);
   });
 
   it('gives the heaviest attempt held as the result', () => {

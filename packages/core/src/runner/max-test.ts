@@ -1,5 +1,5 @@
-import { convertToKg, type IdGenerator, type RecordInput, type WeightUnit } from '../common';
-import type { MaxTest } from '../loads';
+import type { IdGenerator, RecordInput } from '../common';
+import { type MaxTest, roundDownToIncrement } from '../loads';
 import type { Exercise, GripPosition, Hand } from '../plans';
 import { clampAddedKg, type WorkoutDraft } from '../workouts';
 import { getHangHand, listHeldGrips } from './cue-text';
@@ -19,11 +19,11 @@ export const MAX_TEST_REST_SEC = 120;
 
 export type AttemptOutcome = 'easy' | 'hard' | 'failed';
 
-/** The load change after an attempt, in the climber's unit so that it matches real weights. */
-const LOAD_STEPS = {
-  kg: { twoHands: { easy: 5, hard: 2, failed: -5 }, oneHand: { easy: 2, hard: 1, failed: -2 } },
-  lb: { twoHands: { easy: 10, hard: 5, failed: -10 }, oneHand: { easy: 5, hard: 2.5, failed: -5 } },
-} as const;
+/** The load change after an attempt, before rounding to the climber's smallest weight. */
+const LOAD_STEPS_KG = {
+  twoHands: { easy: 5, hard: 2, failed: -5 },
+  oneHand: { easy: 2, hard: 1, failed: -2 },
+};
 
 export interface MaxTestOptions {
   leftGripId: string;
@@ -33,7 +33,8 @@ export interface MaxTestOptions {
   /** True tests the left hand, then the right hand. */
   isPerHand: boolean;
   firstAttemptKg: number;
-  weightUnit: WeightUnit;
+  /** The climber's smallest weight. */
+  incrementKg: number;
 }
 
 /** Returns the warm-up, then one exercise of attempts for each tested hand. */
@@ -75,10 +76,9 @@ export function createMaxTestExercises(options: MaxTestOptions, createId: IdGene
 
 /** Returns loads that rise toward the first attempt and stay below it. */
 function listWarmUpSteps(options: MaxTestOptions): Partial<Exercise>[] {
-  const { firstAttemptKg, weightUnit } = options;
-  const unitKg = convertToKg(1, weightUnit);
+  const { firstAttemptKg, incrementKg } = options;
   const createStep = (fraction: number): Partial<Exercise> => ({
-    addedKg: Math.floor((firstAttemptKg * fraction) / unitKg) * unitKg,
+    addedKg: roundDownToIncrement(firstAttemptKg * fraction, incrementKg),
   });
   if (options.movement === 'lift') return [createStep(0.5), createStep(0.75)];
 
@@ -96,7 +96,7 @@ export function reportAttemptOutcome(
   program: RunnerProgram,
   state: RunnerState,
   outcome: AttemptOutcome,
-  weightUnit: WeightUnit,
+  incrementKg: number,
 ): RunnerState {
   const { session, timeline } = program;
   const { phase } = state;
@@ -106,7 +106,7 @@ export function reportAttemptOutcome(
     outcome: outcome === 'failed' ? 'failed' : 'done',
     hangTimeMs: MAX_TEST_HANG_SEC * 1000,
   });
-  const nextKg = calculateNextLoadKg(program, state, outcome, weightUnit);
+  const nextKg = calculateNextLoadKg(program, state, outcome, incrementKg);
   const nextAttempt = { ...phase, setIndex: phase.setIndex + 1 };
   const nextAttemptIndex = findHangIndex(timeline, nextAttempt);
   const hasFoundMaximum = outcome === 'failed' && hasHeldEarlierAttempt(state);
@@ -135,14 +135,16 @@ function calculateNextLoadKg(
   { session }: RunnerProgram,
   state: RunnerState,
   outcome: AttemptOutcome,
-  weightUnit: WeightUnit,
+  incrementKg: number,
 ): number | undefined {
   const { phase } = state;
   const { exercise } = getRunnerExercise(session, phase);
-  const steps =
-    LOAD_STEPS[weightUnit][getHangHand(session, phase) === 'both' ? 'twoHands' : 'oneHand'];
+  const isTwoHanded = getHangHand(session, phase) === 'both';
+  const stepKg = LOAD_STEPS_KG[isTwoHanded ? 'twoHands' : 'oneHand'][outcome];
+  const incrementCount =
+    Math.sign(stepKg) * Math.max(1, Math.round(Math.abs(stepKg) / incrementKg));
   const currentKg = getSetAddedKg(session, state, phase);
-  const nextKg = clampAddedKg(exercise, currentKg + convertToKg(steps[outcome], weightUnit));
+  const nextKg = clampAddedKg(exercise, currentKg + incrementCount * incrementKg);
   return nextKg === currentKg ? undefined : nextKg;
 }
 

@@ -8,24 +8,27 @@ import {
   type TestGripProblem,
 } from '@hangboard/core';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { useToday } from '../../services/calendar-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ChipGroup } from '../../ui/chip-group';
 import { FieldError } from '../../ui/field-error';
 import { Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-group';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Stat } from '../../ui/stat';
 import { Text } from '../../ui/text';
+import { useFormatters } from '../../ui/use-formatters';
 import { BoardView } from '../boards/board-view';
 import { GRIP_POSITION_LABELS } from '../exercises/exercise-labels';
 import { AddedWeightStepper } from '../loads/added-weight-stepper';
-import { BodyWeightStepper } from '../loads/body-weight-stepper';
+import { BodyWeightSheet } from '../loads/body-weight-sheet';
 import { type MaxTestFormInput, useMaxTestForm } from './use-max-test-form';
 
 const COMMON_GRIP_POSITIONS: GripPosition[] = ['halfCrimp', 'openHand', 'threeFingerDrag'];
@@ -47,7 +50,10 @@ const GRIP_PROBLEM_MESSAGES: Record<TestGripProblem, string> = {
 };
 
 export function MaxTestForm(input: MaxTestFormInput): ReactNode {
-  const { board, initialConditions } = input;
+  const { board, bodyWeightKg, initialConditions } = input;
+  const today = useToday();
+  const { formatWeight } = useFormatters();
+  const [isWeighing, setIsWeighing] = useState(false);
   const form = useMaxTestForm(input);
   const { values, changeValues, grip, gripProblem } = form;
   const pair = grip && findGripPair(board.grips, grip.id);
@@ -57,12 +63,16 @@ export function MaxTestForm(input: MaxTestFormInput): ReactNode {
     <Screen
       header={<ScreenHeader title="Max-hang test" />}
       footer={
-        <Button
-          icon={Play}
-          label="Start test"
-          disabled={!form.startTest}
-          onPress={form.startTest}
-        />
+        bodyWeightKg === null ? (
+          <Button label="Enter your body weight" onPress={() => setIsWeighing(true)} />
+        ) : (
+          <Button
+            icon={Play}
+            label="Start test"
+            disabled={!form.startTest}
+            onPress={form.startTest}
+          />
+        )
       }
     >
       <Card>
@@ -113,10 +123,10 @@ export function MaxTestForm(input: MaxTestFormInput): ReactNode {
         />
       </Card>
       <RowGroup footnote="Start with a load that you are sure to hold. A minus takes weight off.">
-        <BodyWeightStepper
-          valueKg={values.bodyWeightKg}
-          onChangeKg={(bodyWeightKg) => changeValues({ bodyWeightKg })}
-          isInvalid={!form.isBodyWeightValid}
+        <ListRow
+          title="Body weight"
+          value={bodyWeightKg === null ? 'Not set' : formatWeight(bodyWeightKg)}
+          onPress={() => setIsWeighing(true)}
         />
         <AddedWeightStepper
           exercise={values}
@@ -126,6 +136,14 @@ export function MaxTestForm(input: MaxTestFormInput): ReactNode {
           isInvalid={!form.isFirstAttemptValid}
         />
       </RowGroup>
+      {isWeighing && (
+        <BodyWeightSheet
+          date={today}
+          initialWeightKg={bodyWeightKg}
+          onDismiss={() => setIsWeighing(false)}
+          onSaved={() => setIsWeighing(false)}
+        />
+      )}
     </Screen>
   );
 }

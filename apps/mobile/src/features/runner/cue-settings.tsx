@@ -21,6 +21,7 @@ function VolumeRow(): ReactNode {
   const services = useServices();
   const { isVoiceEnabled, voiceVolume } = useSettings();
   const updateSettings = useUpdateSettings();
+  const volumePercent = Math.round(voiceVolume * 100);
 
   function playTestCue(): void {
     createCuePlayer(services).play(
@@ -31,10 +32,13 @@ function VolumeRow(): ReactNode {
 
   return (
     <Column style={styles.volumeRow}>
-      <Text variant="bodyStrong">Volume · {Math.round(voiceVolume * 100)} %</Text>
+      <Text variant="bodyStrong">Volume · {volumePercent} %</Text>
       <Row gap="md">
         <Slider
           aria-label="Volume"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={volumePercent}
           value={voiceVolume}
           step={0.05}
           tapToSeek

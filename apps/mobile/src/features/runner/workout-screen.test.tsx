@@ -1,7 +1,7 @@
 import type { Exercise } from '@hangboard/core';
 import { buildExercise, buildWorkout, buildWorkoutExercise } from '@hangboard/core/testing';
 import { REPEATER_EXERCISE, SHORT_EXERCISE } from '@hangboard/core/testing/runner';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildWorkoutSeed, getGripPair } from '../../../../../e2e/support/workout-seed';
@@ -65,7 +65,8 @@ describe('the timer', () => {
       buildExercise({ ...getGripPair(4), addedKg: 10 }),
     ]);
     await runTimer(20);
-    expect(screen.getByTestId('grip-outline-4-left', { hidden: true })).toBeOnTheScreen();
+    const board = within(screen.getByTestId('timer-board'));
+    expect(board.getByTestId('grip-outline-4-left', { hidden: true })).toBeOnTheScreen();
     expect(screen.getByText(/· \+10 kg$/)).toBeOnTheScreen();
     expect(speech.utterances.at(-1)?.text).toMatch(/^Next: grip 4, .*plus 10 kilos$/);
   });
@@ -156,7 +157,7 @@ describe('Summary', () => {
     await press('Skip');
     await runTimer(7);
     await endWorkout();
-    expect(screen.getByText('of 18').parent?.parent?.parent).toHaveTextContent(/^2of 18/);
+    expect(screen.root).toHaveTextContent(/Time2of 18Reps held/);
 
     await press('Save workout');
     expect(await listLogs(services)).toMatchObject([{ repsDone: 2, repsPlanned: 18 }]);

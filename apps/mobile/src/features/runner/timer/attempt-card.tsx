@@ -11,6 +11,7 @@ import { Card } from '../../../ui/card';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useFormatters } from '../../../ui/use-formatters';
+import { useSmallestWeightKg } from '../../loads/smallest-weight';
 import { formatLoad } from '../../progress/series-labels';
 import { useRunnerController, useRunnerValue } from '../runner-context';
 import { useHangSetup } from './use-hang-setup';
@@ -25,6 +26,7 @@ const OUTCOME_LABELS: [AttemptOutcome, string][] = [
 export function AttemptCard({ rest }: { rest: Phase }): ReactNode {
   const { program, dispatch } = useRunnerController();
   const formatters = useFormatters();
+  const incrementKg = useSmallestWeightKg();
   const { exercise, addedKg } = useHangSetup(rest);
   const outcome = useRunnerValue((state) => findRepResult(state, rest)?.outcome);
   const [isChanging, setIsChanging] = useState(false);
@@ -32,9 +34,7 @@ export function AttemptCard({ rest }: { rest: Phase }): ReactNode {
 
   function reportOutcome(attemptOutcome: AttemptOutcome): void {
     setIsChanging(false);
-    dispatch((_, state) =>
-      reportAttemptOutcome(program, state, attemptOutcome, formatters.weightUnit),
-    );
+    dispatch((_, state) => reportAttemptOutcome(program, state, attemptOutcome, incrementKg));
   }
 
   if (outcome !== 'unconfirmed' && !isChanging) {

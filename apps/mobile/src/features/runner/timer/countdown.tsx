@@ -17,7 +17,7 @@ const MAX_FONT_SIZE = 290;
 
 // Metrics of Barlow Condensed Bold, as fractions of the font size.
 const DIGIT_WIDTH = 0.5;
-const DIGIT_HEIGHT_WITH_MARGIN = 0.86;
+const DIGIT_HEIGHT_WITH_MARGIN = 0.92;
 const LINE_HEIGHT = 1.2;
 const DIGIT_CENTER_FROM_LINE_TOP = 0.65;
 

@@ -6,7 +6,6 @@ import { GripPositionIllustration } from '../../../ui/grip-position-illustration
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { MAX_FONT_SCALES, PHASE_COLORS } from '../../../ui/tokens';
-import { joinDetails } from '../../exercises/exercise-labels';
 import { useRunnerController, useRunnerValue } from '../runner-context';
 import { TimerBoard } from './timer-board';
 import { useHangSetup } from './use-hang-setup';
@@ -16,7 +15,7 @@ export function HangDetails({ isCompact }: { isCompact: boolean }): ReactNode {
   const { program } = useRunnerController();
   const phaseType = useRunnerValue((state) => state.phase.type);
   const hang = useRunnerValue((state) => findActiveHang(program, state) ?? state.phase);
-  const { exercise, heldGripIds, title, loadLabel } = useHangSetup(hang);
+  const { exercise, heldGripIds, gripLabel, formLabel, loadLabel } = useHangSetup(hang);
 
   return (
     <Column gap={isCompact ? 'sm' : 'md'}>
@@ -25,18 +24,30 @@ export function HangDetails({ isCompact }: { isCompact: boolean }): ReactNode {
         highlightColor={PHASE_COLORS[phaseType === 'rest' ? 'rest' : 'hang'].background}
         maxHeight={isCompact ? 84 : 140}
       />
-      <Row gap="sm" justify="center">
+      <Row gap="md" justify="center">
         {exercise.gripPosition && (
           <GripPositionIllustration position={exercise.gripPosition} size={isCompact ? 40 : 52} />
         )}
-        <Text
-          variant="title"
-          align="center"
-          numberOfLines={2}
-          style={[styles.title, isCompact && styles.compactTitle]}
-        >
-          {joinDetails([title, loadLabel])}
-        </Text>
+        <Column style={loadLabel === null ? styles.centeredLabels : styles.stretchedLabels}>
+          <Text variant="title" numberOfLines={2} style={isCompact && styles.compactTitle}>
+            {gripLabel}
+          </Text>
+          {formLabel !== '' && (
+            <Text
+              variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+              color="textMuted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.condensed}
+            >
+              {formLabel}
+            </Text>
+          )}
+        </Column>
+        {loadLabel !== null && (
+          <Text variant="numeral" style={isCompact && styles.compactTitle}>
+            {loadLabel}
+          </Text>
+        )}
       </Row>
       {phaseType === 'prepare' && exercise.note !== '' && (
         <Text
@@ -54,6 +65,7 @@ export function HangDetails({ isCompact }: { isCompact: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  title: { flexShrink: 1 },
+  centeredLabels: { flexShrink: 1 },
+  stretchedLabels: { flex: 1 },
   compactTitle: { fontSize: 20, lineHeight: 24 },
 });

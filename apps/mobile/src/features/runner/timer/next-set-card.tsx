@@ -64,7 +64,7 @@ export function NextSetCard({ hang, isCompact }: { hang: Phase; isCompact: boole
   }
 
   return (
-    <Card style={{ gap: SPACING.sm }}>
+    <Card style={{ gap: SPACING.xs }}>
       <Row gap="sm">
         <Column isFlexible>
           <Text variant="overline" color="textMuted">
@@ -81,7 +81,6 @@ export function NextSetCard({ hang, isCompact }: { hang: Phase; isCompact: boole
           <GripPositionIllustration position={exercise.gripPosition} size={48} />
         )}
       </Row>
-      <TimerBoard gripIds={heldGripIds} maxHeight={isCompact ? 72 : 100} />
       {!exercise.isFeetDown && (
         <AddedWeightStepper
           exercise={exercise}
@@ -90,6 +89,7 @@ export function NextSetCard({ hang, isCompact }: { hang: Phase; isCompact: boole
           isInvalid={invalidKg !== null}
         />
       )}
+      <TimerBoard gripIds={heldGripIds} maxHeight={isCompact ? 72 : 92} />
       {exercise.note !== '' && (
         <Text variant="caption" color="textMuted">
           {exercise.note}

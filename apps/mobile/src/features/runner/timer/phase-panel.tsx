@@ -49,8 +49,11 @@ function findPanelHint(session: RunnerSession, state: RunnerState): string | und
   if (state.status === 'running') {
     return isOpenEndedPhase(session, state.phase) ? 'Tap anywhere here when you let go' : undefined;
   }
-  if (isAwaitingOutcome(state)) return undefined;
-  if (state.status === 'interrupted') return 'The timer stopped before your next hang';
+  if (state.status === 'interrupted') {
+    return isAwaitingOutcome(state)
+      ? 'Say how the last attempt went, then resume.'
+      : 'The timer stopped so that you would not miss a hang. Resume when you are ready.';
+  }
   return state.phase.type === 'hang' ? 'Resume counts you in to this rep again' : undefined;
 }
 
@@ -70,6 +73,7 @@ export function PhasePanel({ isLandscape, isCompact, style }: PhasePanelProps): 
   const title = useRunnerValue((state) => formatPhaseTitle(session, state));
   const hint = useRunnerValue((state) => findPanelHint(session, state));
   const isRunning = useRunnerValue((state) => state.status === 'running');
+  const isInterrupted = useRunnerValue((state) => state.status === 'interrupted');
   const isOpenEnded = isOpenEndedPhase(session, phase);
   const isSetRest = phase.type === 'setRest';
 
@@ -94,7 +98,7 @@ export function PhasePanel({ isLandscape, isCompact, style }: PhasePanelProps): 
       >
         {title}
       </Text>
-      <Countdown />
+      {!isInterrupted && <Countdown />}
       {hint !== undefined && (
         <Text
           variant="bodyStrong"
@@ -131,7 +135,7 @@ export function PhasePanel({ isLandscape, isCompact, style }: PhasePanelProps): 
           <PanelButton text="Set done" onPress={() => dispatch(completeHang)} />
         </Row>
       )}
-      {isSetRest ? (
+      {isSetRest && !isInterrupted && (
         <Row gap="md" justify="center">
           <PanelButton
             text={`−${REST_STEP_SEC} s`}
@@ -144,9 +148,8 @@ export function PhasePanel({ isLandscape, isCompact, style }: PhasePanelProps): 
             onPress={() => dispatch((_, state) => adjustRest(program, state, REST_STEP_SEC))}
           />
         </Row>
-      ) : (
-        <RepCounters />
       )}
+      {!isSetRest && <RepCounters />}
     </View>
   );
 }
@@ -180,7 +183,7 @@ const styles = StyleSheet.create({
   panel: { overflow: 'hidden', paddingRight: SPACING.xl, borderBottomRightRadius: PANEL_RADIUS },
   portrait: { borderBottomLeftRadius: PANEL_RADIUS },
   landscape: { borderTopRightRadius: PANEL_RADIUS },
-  center: { flex: 1 },
+  center: { flex: 1, justifyContent: 'center' },
   title: {
     marginTop: SPACING.md,
     fontFamily: FONTS.condensed,

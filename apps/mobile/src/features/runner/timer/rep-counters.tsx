@@ -8,7 +8,7 @@ import { RADII } from '../../../ui/tokens';
 import { useRunnerController, useRunnerValue } from '../runner-context';
 import { usePanelColors } from './phase-colors';
 
-const MAX_DOT_COUNT = 12;
+const MAX_DOT_COUNT = 8;
 const MAX_DOT_SIZE = 14;
 
 /** The set and rep of the hang in progress, or of the next one. */

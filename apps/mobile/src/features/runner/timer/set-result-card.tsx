@@ -90,6 +90,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceRaised,
   },
-  stretchedRep: { flexGrow: 1 },
+  stretchedRep: { flexGrow: 1, maxWidth: 88 },
   doneRep: { backgroundColor: colors.success },
 }));

@@ -15,7 +15,8 @@ import { TimerControls } from './timer-controls';
 
 /** Below this window height the timer gives up spacing and pictures to keep its numerals large. */
 const COMPACT_HEIGHT = 700;
-const SET_REST_PANEL_FRACTION = 0.36;
+const SET_REST_PANEL_FRACTION = 0.33;
+const MIN_SET_REST_PANEL_HEIGHT = 250;
 
 /** Keeps the screen awake and lets it rotate while the timer shows. */
 function useTimerScreenMode(): void {
@@ -40,7 +41,7 @@ export function TimerView(): ReactNode {
   const isCompact = height < COMPACT_HEIGHT;
 
   const portraitPanelStyle = isSetRest
-    ? { height: insets.top + height * SET_REST_PANEL_FRACTION }
+    ? { height: insets.top + Math.max(height * SET_REST_PANEL_FRACTION, MIN_SET_REST_PANEL_HEIGHT) }
     : styles.flexible;
   const landscapePanelStyle = { width: isSetRest ? '45%' : '58%' } as const;
   const detailsInsets = {
