@@ -58,6 +58,7 @@ test('merge into a phone with data', async ({ page }) => {
   await captureScreen(page, 'restore-progress');
   await photoWrite.evaluate(({ fail }) => fail());
   await captureWithText(page, "Couldn't restore", 'restore-failed');
+  await page.getByRole('button', { name: 'OK' }).click();
 
   await page.getByRole('button', { name: 'Restore', exact: true }).click();
   await captureWithText(page, 'Backup restored', 'restore-done');

@@ -35,6 +35,7 @@ async function captureSettings(page: Page, text: string, name: string) {
 
 test('paywall outcomes', async ({ page }) => {
   await openApp(page, { path: '/paywall' });
+  await expect(page.locator('img').last()).toHaveJSProperty('complete', true);
   await captureWithText(page, 'Subscribe for', 'paywall');
 
   for (const [name, { outcome, title }] of Object.entries(OUTCOMES)) {

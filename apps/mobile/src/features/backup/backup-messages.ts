@@ -6,8 +6,6 @@ import {
   type RestoreStep,
 } from '@hangboard/core';
 
-import { formatCount } from '../../ui/formatters';
-
 interface Message {
   title: string;
   message: string;
@@ -23,18 +21,18 @@ const RECORD_NOUNS: Record<CollectionName, string> = {
   medals: 'medal',
   maxTests: 'max test',
   bodyWeights: 'weigh-in',
-  boardMeasurements: 'measured board',
-  planSchedules: 'plan schedule',
-  activePlan: 'active plan choice',
+  boardMeasurements: 'board',
+  planSchedules: 'plan setting',
+  activePlan: 'plan setting',
 };
 
 const DAMAGED_TITLE = 'This backup is damaged';
 
-/** Returns a phrase such as "12 workouts" for each collection that occurs in `steps`. */
-export function listRecordCounts(steps: RestoreStep[]): string[] {
-  return Object.entries(RECORD_NOUNS).flatMap(([collection, noun]) => {
-    const count = steps.filter((step) => step.collection === collection).length;
-    return count > 0 ? formatCount(count, noun) : [];
+/** Counts `steps` by the noun of their collection, in display order, without the zeros. */
+export function countRecords(steps: RestoreStep[]): { noun: string; count: number }[] {
+  return [...new Set(Object.values(RECORD_NOUNS))].flatMap((noun) => {
+    const count = steps.filter((step) => RECORD_NOUNS[step.collection] === noun).length;
+    return count > 0 ? { noun, count } : [];
   });
 }
 

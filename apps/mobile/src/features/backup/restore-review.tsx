@@ -7,6 +7,8 @@ import { useCalendar } from '../../services/calendar-context';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { useDialogs } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
@@ -15,7 +17,7 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { useFormatters } from '../../ui/use-formatters';
 import { useGoBack } from '../../ui/use-go-back';
-import { listRecordCounts } from './backup-messages';
+import { RecordCounts } from './record-counts';
 import { restoreBackup } from './restore-backup';
 import { RestoreSummary } from './restore-summary';
 
@@ -26,20 +28,26 @@ interface RestoreReviewProps {
 
 function RestoreResult({ writes }: { writes: RestoreStep[] }): ReactNode {
   const goBack = useGoBack();
-  const counts = listRecordCounts(writes).join(', ');
   return (
     <Screen footer={<Button label="Done" onPress={goBack} />}>
       <EmptyState
         icon={CircleCheck}
         title="Backup restored"
-        message={counts === '' ? 'Your training was already up to date.' : `${counts}.`}
-      />
+        message={writes.length === 0 ? 'Your training was already up to date.' : undefined}
+      >
+        {writes.length > 0 && (
+          <Card>
+            <RecordCounts steps={writes} />
+          </Card>
+        )}
+      </EmptyState>
     </Screen>
   );
 }
 
 export function RestoreReview({ backup, steps }: RestoreReviewProps): ReactNode {
   const services = useServices();
+  const { showMessage } = useDialogs();
   const { timeZone } = useCalendar();
   const { formatDate, formatTime } = useFormatters();
   const [shouldRecover, setShouldRecover] = useState(false);
@@ -48,6 +56,11 @@ export function RestoreReview({ backup, steps }: RestoreReviewProps): ReactNode 
     mutationFn: () => restoreBackup(services, backup, { shouldRecover, onProgress: setProgress }),
     networkMode: 'always',
     gcTime: 0,
+    onError: () =>
+      void showMessage({
+        title: "Couldn't restore",
+        message: 'Nothing has changed. Check that your phone has free storage, then try again.',
+      }),
   });
 
   if (restoration.data) return <RestoreResult writes={restoration.data} />;
@@ -58,13 +71,6 @@ export function RestoreReview({ backup, steps }: RestoreReviewProps): ReactNode 
   const footer = (
     <>
       {restoration.isPending && <ProgressBar label="Restoring" fraction={progress} />}
-      {restoration.isError && (
-        <Banner
-          tone="error"
-          title="Couldn't restore"
-          message="Nothing has changed. Check that your phone has free storage, then try again."
-        />
-      )}
       <Button
         label="Restore"
         isLoading={restoration.isPending}

@@ -68,7 +68,7 @@ describe('Restore', () => {
   it('previews a backup without changing anything', async () => {
     const { database } = await pickFile(await createArchive());
 
-    expect(screen.getByText('2 workouts, 1 plan')).toBeOnTheScreen();
+    expect(screen.root).toHaveTextContent(/New to this phone2workouts1plan/);
     expect(await listRecords(database, 'workouts')).toEqual([]);
   });
 
@@ -87,7 +87,7 @@ describe('Restore', () => {
       records: { workouts: [tombstone] },
     });
 
-    fireEvent(screen.getByLabelText('Bring back'), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Bring back what I deleted'), 'valueChange', true);
     await press('Restore');
 
     expect(await listRecords(database, 'workouts')).toHaveLength(2);

@@ -1,21 +1,17 @@
 import type { RestoreAction, RestoreStep } from '@hangboard/core';
-import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
+import { Card } from '../../ui/card';
+import { formatCount } from '../../ui/formatters';
 import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-group';
 import { SwitchRow } from '../../ui/switch-row';
-import { listRecordCounts } from './backup-messages';
-
-const ACTION_ROWS: { action: RestoreAction; icon: LucideIcon; title: string }[] = [
-  { action: 'add', icon: Plus, title: 'New to this phone' },
-  { action: 'update', icon: RefreshCw, title: 'Newer in the backup' },
-  { action: 'keep', icon: Check, title: 'Already here, left as it is' },
-];
+import { Text } from '../../ui/text';
+import { countRecords } from './backup-messages';
+import { RecordCounts } from './record-counts';
 
 interface RestoreSummaryProps {
   steps: RestoreStep[];
@@ -30,32 +26,45 @@ export function RestoreSummary({
   isDisabled,
   onRecoverChange,
 }: RestoreSummaryProps): ReactNode {
-  const describeAction = (action: RestoreAction): string =>
-    listRecordCounts(steps.filter((step) => step.action === action)).join(', ');
-  const rows = ACTION_ROWS.map((row) => ({ ...row, subtitle: describeAction(row.action) })).filter(
-    ({ subtitle }) => subtitle !== '',
-  );
-  const deletedRecords = describeAction('recover');
+  const listSteps = (action: RestoreAction): RestoreStep[] =>
+    steps.filter((step) => step.action === action);
+  const describeSteps = (action: RestoreAction): string =>
+    countRecords(listSteps(action))
+      .map(({ count, noun }) => formatCount(count, noun))
+      .join(', ');
+  const addSteps = listSteps('add');
+  const updated = describeSteps('update');
+  const kept = describeSteps('keep');
+  const deleted = describeSteps('recover');
 
   return (
     <>
-      {rows.length > 0 && (
-        <RowGroup>
-          {rows.map(({ action, ...row }) => (
-            <ListRow key={action} {...row} />
-          ))}
-        </RowGroup>
+      {addSteps.length > 0 && (
+        <Card>
+          <Text variant="headline">New to this phone</Text>
+          <RecordCounts steps={addSteps} />
+        </Card>
       )}
-      {deletedRecords !== '' && (
-        <RowGroup title="Deleted since this backup">
+      {deleted !== '' && (
+        <RowGroup>
           <SwitchRow
             icon={Undo2}
-            title="Bring back"
-            subtitle={deletedRecords}
+            title="Bring back what I deleted"
+            subtitle={deleted}
             value={shouldRecover}
             disabled={isDisabled}
             onChange={onRecoverChange}
           />
+        </RowGroup>
+      )}
+      {(updated !== '' || kept !== '') && (
+        <RowGroup>
+          {updated !== '' && (
+            <ListRow icon={RefreshCw} title="Newer in the backup" subtitle={updated} />
+          )}
+          {kept !== '' && (
+            <ListRow icon={Check} title="Already here, left as it is" subtitle={kept} />
+          )}
         </RowGroup>
       )}
     </>

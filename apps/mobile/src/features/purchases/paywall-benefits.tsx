@@ -10,8 +10,8 @@ import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 
 const BENEFITS: { icon: LucideIcon; text: string }[] = [
-  { icon: AudioLines, text: 'Spoken timer that works over your music' },
-  { icon: Flame, text: 'Habit check-ins, streaks and the widget' },
+  { icon: AudioLines, text: 'A spoken timer, over your music' },
+  { icon: Flame, text: 'Habit check-ins and streaks' },
   { icon: Medal, text: 'Medals for every milestone' },
 ];
 

@@ -1,6 +1,7 @@
-import type { PaidTier } from '@hangboard/core';
+import type { EntitlementStatus, PaidTier } from '@hangboard/core';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
@@ -21,7 +22,7 @@ const TIER_ORDER: PaidTier[] = ['yearly', 'weekly', 'lifetime'];
 
 interface PaywallOffersProps {
   /** The tier that a plan change replaces. It is not offered again. */
-  currentTier?: string;
+  currentTier?: EntitlementStatus['tier'];
 }
 
 export function PaywallOffers({ currentTier }: PaywallOffersProps): ReactNode {
@@ -35,6 +36,11 @@ export function PaywallOffers({ currentTier }: PaywallOffersProps): ReactNode {
     refetchOnReconnect: true,
     retry: false,
   });
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  useEffect(() => {
+    if (notice) scrollRef.current?.scrollTo({ y: 0 });
+  }, [notice]);
 
   const offers = TIER_ORDER.filter((tier) => tier !== currentTier).flatMap(
     (tier) => offersQuery.data?.find((offer) => offer.tier === tier) ?? [],
@@ -52,26 +58,24 @@ export function PaywallOffers({ currentTier }: PaywallOffersProps): ReactNode {
       onPress={restore}
     />
   );
-  const footer = (
-    <>
-      {notice && <Banner {...notice} />}
-      {selectedOffer && (
-        <Button
-          label={formatBuyLabel(selectedOffer)}
-          isLoading={isBuying}
-          disabled={isRestoring}
-          onPress={() => buy(selectedOffer.tier)}
-        />
-      )}
-      {!selectedOffer && !isLoading && (
-        <Button label="Try again" onPress={() => void offersQuery.refetch()} />
-      )}
-    </>
+  const footer = selectedOffer ? (
+    <Button
+      label={formatBuyLabel(selectedOffer)}
+      isLoading={isBuying}
+      disabled={isRestoring}
+      onPress={() => buy(selectedOffer.tier)}
+    />
+  ) : (
+    !isLoading && <Button label="Try again" onPress={() => void offersQuery.refetch()} />
   );
 
   return (
-    <Screen header={<ScreenHeader leaveAction="close" actions={restoreButton} />} footer={footer}>
-      <PaywallHero />
+    <Screen
+      header={<ScreenHeader leaveAction="close" actions={restoreButton} />}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      {notice ? <Banner {...notice} /> : <PaywallHero />}
       <Text variant="display">{currentTier ? 'Change your plan' : 'You hang. We count.'}</Text>
       <PaywallBenefits />
       {isLoading && <LoadingState message="Loading prices" />}
@@ -96,7 +100,7 @@ export function PaywallOffers({ currentTier }: PaywallOffersProps): ReactNode {
       )}
       <Column>
         <Text variant="caption" color="textMuted" align="center">
-          Subscriptions renew until you cancel. Plans, boards and sharing stay free.
+          {'Subscriptions renew until you cancel.\nBuilding and sharing plans stays free.'}
         </Text>
         <LegalLinks />
       </Column>
