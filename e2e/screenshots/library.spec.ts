@@ -49,6 +49,7 @@ test('library workout on a block for one hand', async ({ page }) => {
   await page.getByLabel('Search boards').fill('Tension Block');
   await page.getByRole('radio', { name: /^Tension The Block/ }).click();
   await navigateTo(page, '/library/weighted-max-hangs');
+  await expect(page.getByText(/^No-hang lift/)).toBeVisible();
   await scrollToTop(page, 'On your board');
   await captureScreen(page, 'library-workout-no-hangs');
 });

@@ -5,7 +5,7 @@ import { DEPTH_TOLERANCE_MM, type GripOption, LARGE_EDGE_DEPTH_MM } from './grip
 /** A change that makes an exercise safe or possible on its new grip. */
 export type ExerciseAdjustment = 'loadCleared' | 'feetDown' | 'noHang' | 'offBoard';
 
-export interface FittedExercise {
+interface FittedExercise {
   exercise: ExerciseDraft;
   adjustments: ExerciseAdjustment[];
 }

@@ -3,7 +3,7 @@ import { calculateDeloadVolume } from './deload';
 import type { ExerciseDraft } from './drafts';
 import { LARGE_EDGE_DEPTH_MM } from './grip-options';
 
-export interface Prescription extends Pick<
+interface Prescription extends Pick<
   ExerciseDraft,
   'hangSec' | 'restSec' | 'reps' | 'sets' | 'setRestSec' | 'addedKg' | 'note'
 > {

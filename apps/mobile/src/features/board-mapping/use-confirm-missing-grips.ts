@@ -6,6 +6,7 @@ import { formatGripSource } from './substitution-labels';
 /** Returns a function that runs `action` at once, or after a warning if a grip is not chosen. */
 export function useConfirmMissingGrips(
   substitutions: readonly GripSubstitution[],
+  onDecline?: () => void,
 ): (action: () => void) => void {
   const { askChoice } = useDialogs();
   const missingLabels = substitutions
@@ -21,6 +22,7 @@ export function useConfirmMissingGrips(
       cancelLabel: 'Choose grips',
     }).then((isConfirmed) => {
       if (isConfirmed) action();
+      else onDecline?.();
     });
   };
 }

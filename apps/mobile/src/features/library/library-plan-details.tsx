@@ -9,7 +9,8 @@ import {
 } from '@hangboard/core';
 import Download from 'lucide-react-native/icons/download';
 import Moon from 'lucide-react-native/icons/moon';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
@@ -33,7 +34,7 @@ function listDistinctSessions(sessions: readonly Session[]): Session[] {
     if (repeats[0] !== session) return [];
     return repeats.length === 1
       ? session
-      : { ...session, title: `${session.title} × ${repeats.length}` };
+      : { ...session, title: `${session.title} · ${repeats.length} sessions` };
   });
 }
 
@@ -55,11 +56,15 @@ export function LibraryPlanDetails({ entry, board }: LibraryPlanDetailsProps): R
     () => mapPlanToBoard({ plan: unmappedPlan, fromGrips: [], toBoard: board, choices }),
     [unmappedPlan, board, choices],
   );
-  const confirmMissingGrips = useConfirmMissingGrips(substitutions);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const confirmMissingGrips = useConfirmMissingGrips(substitutions, () =>
+    scrollRef.current?.scrollToEnd(),
+  );
   const sessions = listWeekSessions(plan, week);
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<ScreenHeader />}
       footer={
         <Button
@@ -86,6 +91,7 @@ export function LibraryPlanDetails({ entry, board }: LibraryPlanDetailsProps): R
         <SessionPreview key={id} title={title} exercises={exercises} board={board} />
       ))}
       <LoadPercentNote exercises={plan.sessions.flatMap((session) => session.exercises)} />
+      <EntryCredit entry={entry} />
       <BoardHeading board={board} />
       <SubstitutionList
         board={board}
@@ -93,7 +99,6 @@ export function LibraryPlanDetails({ entry, board }: LibraryPlanDetailsProps): R
         choices={choices}
         onChange={setChoices}
       />
-      <EntryCredit entry={entry} />
     </Screen>
   );
 }

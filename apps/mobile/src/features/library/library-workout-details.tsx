@@ -6,7 +6,8 @@ import {
   mapExercisesToBoard,
 } from '@hangboard/core';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useDatabaseMutation } from '../../database/database-hooks';
 import { writeLocalValue } from '../../database/local-values';
@@ -48,7 +49,10 @@ export function LibraryWorkoutDetails({
       }),
     [unmappedExercises, board, entry, choices],
   );
-  const confirmMissingGrips = useConfirmMissingGrips(substitutions);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const confirmMissingGrips = useConfirmMissingGrips(substitutions, () =>
+    scrollRef.current?.scrollToEnd(),
+  );
   const { mutate: rememberWorkout } = useDatabaseMutation((transaction) =>
     writeLocalValue(transaction, LAST_LIBRARY_WORKOUT, { entryId: entry.id, choices }),
   );
@@ -60,6 +64,7 @@ export function LibraryWorkoutDetails({
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<ScreenHeader />}
       footer={
         <Button icon={Play} label="Start workout" onPress={() => confirmMissingGrips(startEntry)} />
@@ -69,6 +74,7 @@ export function LibraryWorkoutDetails({
       <SessionPreview title="The workout" exercises={exercises} board={board} />
       <EntryCaution entry={entry} />
       <LoadPercentNote exercises={exercises} />
+      <EntryCredit entry={entry} />
       <BoardHeading board={board} />
       <SubstitutionList
         board={board}
@@ -76,7 +82,6 @@ export function LibraryWorkoutDetails({
         choices={choices}
         onChange={setChoices}
       />
-      <EntryCredit entry={entry} />
     </Screen>
   );
 }

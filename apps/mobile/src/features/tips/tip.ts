@@ -10,7 +10,7 @@ export type TipId =
   | 'skin-care'
   | 'under-18s';
 
-export interface TipSection {
+interface TipSection {
   heading: string;
   text: string;
 }
