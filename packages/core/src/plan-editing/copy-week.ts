@@ -3,7 +3,7 @@ import { getAddedKgRange } from '../workouts';
 import { type Exercise, listWeekNumbers, listWeekSessions, type PlanDraft } from '../plans';
 import { rebuildWeeks } from './session-edits';
 
-export interface WeekCopy {
+interface WeekCopy {
   sourceWeek: number;
   targetWeeks: readonly number[];
   /** The first target week gets one step more than the source, the second two, and so on. */
@@ -11,7 +11,7 @@ export interface WeekCopy {
 }
 
 /** Warm-ups, feet-down hangs and percentages of a maximum take no step in weight. */
-export function isWeightStepApplicable(exercise: Exercise): boolean {
+function isWeightStepApplicable(exercise: Exercise): boolean {
   return !exercise.isWarmUp && !exercise.isFeetDown && exercise.loadPercent === undefined;
 }
 

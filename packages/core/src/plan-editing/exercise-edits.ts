@@ -5,7 +5,7 @@ import { type Exercise, MAX_EXERCISES_PER_SESSION, type PlanDraft, type Session 
 import { moveItem, type MoveOffset } from './move-item';
 import { getSessionIndex, updateSession } from './session-edits';
 
-export interface ExerciseKey {
+interface ExerciseKey {
   sessionId: string;
   exerciseId: string;
 }

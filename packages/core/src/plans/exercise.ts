@@ -35,7 +35,7 @@ export const gripPositionSchema = z.enum([
 export type GripPosition = z.infer<typeof gripPositionSchema>;
 
 /** With `alternating`, each rep uses the other hand than the rep before it, starting on the left. */
-export const handModeSchema = z.enum(['both', 'left', 'right', 'alternating']);
+const handModeSchema = z.enum(['both', 'left', 'right', 'alternating']);
 export type HandMode = z.infer<typeof handModeSchema>;
 
 /** The hands that carry one rep. */
@@ -49,7 +49,7 @@ export type Movement = z.infer<typeof movementSchema>;
 export const addedKgSchema = createDecimalSchema(EXERCISE_LIMITS.addedKg, 'kg');
 
 /** The grip that a generated or ready-made exercise is designed for, independent of any board. */
-export const targetGripSchema = z.object({
+const targetGripSchema = z.object({
   type: gripTypeSchema,
   depthMm: depthMmSchema.nullable(),
 });

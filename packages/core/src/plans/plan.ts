@@ -21,7 +21,7 @@ export type Level = z.infer<typeof levelSchema>;
 export const goalSchema = z.enum(['maxStrength', 'powerEndurance', 'both']);
 export type Goal = z.infer<typeof goalSchema>;
 
-export const sessionSchema = z.object({
+const sessionSchema = z.object({
   id: idSchema,
   /** Starts at 1. */
   week: createIntegerSchema(PLAN_LIMITS.weeks),

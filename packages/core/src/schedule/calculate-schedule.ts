@@ -5,7 +5,7 @@ import { listSessionIntervals } from './training-days';
 
 const MS_PER_DAY = 86_400_000;
 
-export interface LoggedSession {
+interface LoggedSession {
   sessionId: string;
   /** The local date of the workout. */
   date: string;

@@ -10,12 +10,12 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 /** Uses null for a cleared field, because react-hook-form reads undefined as the initial value. */
-export interface ExerciseFormValues extends Omit<Exercise, 'gripPosition' | 'loadPercent'> {
+interface ExerciseFormValues extends Omit<Exercise, 'gripPosition' | 'loadPercent'> {
   gripPosition: GripPosition | null;
   loadPercent: number | null;
 }
 
-export type ExerciseFormApi = UseFormReturn<ExerciseFormValues, unknown, Exercise>;
+type ExerciseFormApi = UseFormReturn<ExerciseFormValues, unknown, Exercise>;
 
 export interface ExerciseFieldsProps {
   form: ExerciseFormApi;

@@ -26,7 +26,7 @@ export interface ScheduledPlan extends CalculatedSchedule {
 }
 
 /** The id can be that of a deleted plan. */
-export async function readActivePlanId(reader: DatabaseReader): Promise<string | null> {
+async function readActivePlanId(reader: DatabaseReader): Promise<string | null> {
   return (await findRecord(reader, 'activePlan', ACTIVE_PLAN_RECORD_ID))?.activePlanId ?? null;
 }
 
