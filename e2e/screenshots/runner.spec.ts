@@ -64,7 +64,7 @@ test('runner phases', async ({ page }) => {
 
   await stepRunnerClock(page, 73);
   await page.getByRole('checkbox', { name: 'Rep 5' }).click();
-  await expect(page.getByText(/^Last time/)).toBeVisible();
+  await expect(page.getByText(/^Last time:/)).toBeVisible();
   await captureScreen(page, 'runner-set-rest');
   await captureScreen(page, 'runner-set-rest-landscape', { isLandscape: true });
 });
@@ -111,7 +111,7 @@ test('runner exercise forms', async ({ page }) => {
   await stepRunnerClock(page, 34);
   await captureScreen(page, 'runner-to-failure');
 
-  await pressButton(page, 'I let go');
+  await page.getByRole('button', { name: /when you let go/ }).click();
   await stepRunnerClock(page, 42);
   await captureScreen(page, 'runner-alternating-lift');
 
@@ -132,6 +132,7 @@ test('hard session note', async ({ page }) => {
 
 test('timer settings', async ({ page }) => {
   await openApp(page, { path: '/settings' });
+  await expect(page.getByText('Beastmaker 1000')).toBeVisible();
   await page.getByText('End-of-rest alert').scrollIntoViewIfNeeded();
   await captureScreen(page, 'runner-settings');
 });

@@ -101,7 +101,7 @@ describe('the timer', () => {
   it('logs a hang to failure with the time until the tap', async () => {
     const services = await startSession([buildExercise({ isToFailure: true, reps: 1, sets: 1 })]);
     await runTimer(34);
-    await press('I let go');
+    await press(/when you let go/);
     await press('Save workout');
     const [log] = await listLogs(services);
     expect(log.exercises[0].sets).toMatchObject([{ repsDone: 1, hangTimeSec: 34 }]);
@@ -134,7 +134,7 @@ describe('the set rest', () => {
   it('grows by 15 s', async () => {
     await startSession([REPEATER_EXERCISE]);
     await runTimer(57);
-    await press('Rest 15 seconds more');
+    await press('+15 s of rest');
     expect(screen.getByRole('timer')).toHaveTextContent('3:15');
   });
 

@@ -10,6 +10,7 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { SPACING } from '../../../ui/tokens';
 import { useFormatters } from '../../../ui/use-formatters';
 import { useSmallestWeightKg } from '../../loads/smallest-weight';
 import { formatLoad } from '../../progress/series-labels';
@@ -23,7 +24,7 @@ const OUTCOME_LABELS: [AttemptOutcome, string][] = [
 ];
 
 /** Asks for the outcome of the max-test attempt before `rest`. */
-export function AttemptCard({ rest }: { rest: Phase }): ReactNode {
+export function AttemptCard({ rest, isCompact }: { rest: Phase; isCompact: boolean }): ReactNode {
   const { program, dispatch } = useRunnerController();
   const formatters = useFormatters();
   const incrementKg = useSmallestWeightKg();
@@ -60,18 +61,21 @@ export function AttemptCard({ rest }: { rest: Phase }): ReactNode {
     );
   }
   return (
-    <Card isHighlighted>
+    <Card isHighlighted style={{ gap: SPACING.sm }}>
       <Column>
-        <Text variant="overline" color="textMuted">
-          {overline}
-        </Text>
+        {!isCompact && (
+          <Text variant="overline" color="textMuted">
+            {overline}
+          </Text>
+        )}
         <Text variant="title">Did you hold all {exercise.hangSec} seconds?</Text>
       </Column>
-      <Column gap="sm">
+      <Column gap={isCompact ? 'xs' : 'sm'}>
         {OUTCOME_LABELS.map(([value, label]) => (
           <Button
             key={value}
             variant="secondary"
+            size={isCompact ? 'small' : 'large'}
             label={label}
             onPress={() => reportOutcome(value)}
           />

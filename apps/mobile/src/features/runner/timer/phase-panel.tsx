@@ -120,11 +120,7 @@ export function PhasePanel({ isLandscape, isCompact, style }: PhasePanelProps): 
       <PhaseDrain />
       <TimerHeader />
       {isOpenEnded && isRunning ? (
-        <Touchable
-          aria-label="I let go"
-          onPress={() => dispatch(completeHang)}
-          style={styles.center}
-        >
+        <Touchable onPress={() => dispatch(completeHang)} style={styles.center}>
           {content}
         </Touchable>
       ) : (
@@ -139,12 +135,12 @@ export function PhasePanel({ isLandscape, isCompact, style }: PhasePanelProps): 
         <Row gap="md" justify="center">
           <PanelButton
             text={`−${REST_STEP_SEC} s`}
-            label={`Rest ${REST_STEP_SEC} seconds less`}
+            label={`−${REST_STEP_SEC} s of rest`}
             onPress={() => dispatch((_, state) => adjustRest(program, state, -REST_STEP_SEC))}
           />
           <PanelButton
             text={`+${REST_STEP_SEC} s`}
-            label={`Rest ${REST_STEP_SEC} seconds more`}
+            label={`+${REST_STEP_SEC} s of rest`}
             onPress={() => dispatch((_, state) => adjustRest(program, state, REST_STEP_SEC))}
           />
         </Row>

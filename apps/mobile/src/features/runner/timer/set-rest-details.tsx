@@ -16,7 +16,7 @@ export function SetRestDetails({ isCompact }: { isCompact: boolean }): ReactNode
   return (
     <>
       {isMaxTestAttempt(program.session, rest) ? (
-        <AttemptCard rest={rest} />
+        <AttemptCard rest={rest} isCompact={isCompact} />
       ) : (
         <SetResultCard rest={rest} />
       )}

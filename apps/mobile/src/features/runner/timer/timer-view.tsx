@@ -43,7 +43,7 @@ export function TimerView(): ReactNode {
   const portraitPanelStyle = isSetRest
     ? { height: insets.top + Math.max(height * SET_REST_PANEL_FRACTION, MIN_SET_REST_PANEL_HEIGHT) }
     : styles.flexible;
-  const landscapePanelStyle = { width: isSetRest ? '45%' : '58%' } as const;
+  const landscapePanelStyle = { width: isSetRest ? '45%' : '54%' } as const;
   const detailsInsets = {
     paddingTop: isLandscape ? insets.top : 0,
     paddingRight: insets.right,
