@@ -43,7 +43,10 @@ test('a climber builds a plan, hangs to the cues and finds the workout after a r
   await buildPlan(page);
   await pressButton(page, 'Use training days');
 
-  await page.getByRole('button', { name: /^Start/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Start/ })
+    .first()
+    .click();
   await page.getByRole('button', { name: /^Subscribe for/ }).click();
   await expect(page.getByRole('timer')).toBeVisible();
   await page.clock.runFor(24_000);
@@ -59,9 +62,10 @@ test('a climber builds a plan, hangs to the cues and finds the workout after a r
   await page.getByRole('radio', { name: /^3, / }).click();
   await page.getByLabel('Note').fill('Felt solid');
   await pressButton(page, 'Save workout');
-  await pressButton(page, 'Nice');
+  await expect(page.getByRole('heading', { name: 'First workout' })).toBeVisible();
 
   await page.reload();
+  await pressButton(page, 'Nice');
   await expect(page.getByRole('heading', { name: 'Done today' })).toBeVisible();
   await page.getByRole('tab', { name: 'Progress' }).click();
   await page.getByRole('button', { name: /2 of 2 reps/ }).click();

@@ -13,7 +13,7 @@ import { useDialogs } from '../../ui/dialogs';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { BoardMappingReview } from '../board-mapping/board-mapping-review';
-import { useBoard, useDefaultBoard } from '../boards/board-queries';
+import { type Board, readDefaultBoard, useBoard } from '../boards/board-queries';
 import { savePlan } from '../plans/plan-repository';
 import { useSettings } from '../settings/settings';
 import { importShare } from './import-share';
@@ -32,9 +32,8 @@ export function ImportPlanFlow({ code, snapshot }: ImportPlanFlowProps): ReactNo
   const today = useToday();
   const { isOnboarded } = useSettings();
   const { askConfirmation } = useDialogs();
-  const [planToAdapt, setPlanToAdapt] = useState<Plan | null>(null);
-  const { data: ownBoard } = useDefaultBoard();
-  const { data: importedBoard } = useBoard(planToAdapt?.boardId);
+  const [adaptation, setAdaptation] = useState<{ plan: Plan; toBoard: Board } | null>(null);
+  const { data: importedBoard } = useBoard(adaptation?.plan.boardId);
 
   const importMutation = useMutation({
     mutationFn: () => importShare(services, { code, snapshot, today }),
@@ -50,27 +49,27 @@ export function ImportPlanFlow({ code, snapshot }: ImportPlanFlowProps): ReactNo
   }
 
   async function offerAdaptation(plan: Plan): Promise<void> {
+    const ownBoard = await readDefaultBoard(services.database);
     // Before onboarding, the user has not chosen a board.
-    if (!isOnboarded || !ownBoard || ownBoard.id === plan.boardId) return openPlan(plan);
+    if (!isOnboarded || ownBoard.id === plan.boardId) return openPlan(plan);
     const isAccepted = await askConfirmation({
       title: 'Move it to your board?',
       message: `The plan is added, but was made for another board. You can check each matching grip on your ${formatBoardName(ownBoard)}.`,
       confirmLabel: 'Match my grips',
       cancelLabel: 'Keep it as it is',
     });
-    if (isAccepted) setPlanToAdapt(plan);
+    if (isAccepted) setAdaptation({ plan, toBoard: ownBoard });
     else openPlan(plan);
   }
 
-  if (planToAdapt && importedBoard && ownBoard) {
+  if (adaptation && importedBoard) {
     return (
       <BoardMappingReview
-        plan={planToAdapt}
+        {...adaptation}
         fromBoard={importedBoard}
-        toBoard={ownBoard}
         isBusy={adaptMutation.isPending}
         onConfirm={(plan) => adaptMutation.mutate(plan, { onSuccess: openPlan })}
-        onCancel={() => openPlan(planToAdapt)}
+        onCancel={() => openPlan(adaptation.plan)}
       />
     );
   }
