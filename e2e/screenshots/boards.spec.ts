@@ -2,7 +2,12 @@ import { createTestId } from '@hangboard/core/testing';
 import { expect, test } from '@playwright/test';
 
 import { buildCustomBoard, buildPlanOnBoard } from '../../apps/mobile/test/board-builders';
-import { chooseFromGallery, createBoardPhoto, cropToBoard, findPhotoPoint } from '../support/board-photo';
+import {
+  chooseFromGallery,
+  createBoardPhoto,
+  cropToBoard,
+  findPhotoPoint,
+} from '../support/board-photo';
 import { captureScreen } from '../support/capture-screen';
 import { navigateTo, openApp } from '../support/open-app';
 
@@ -77,7 +82,13 @@ test('editor', async ({ page }) => {
   await captureScreen(page, 'boards-editor-errors');
 
   await page.getByRole('switch', { name: 'Mirror' }).click();
-  for (const [x, y] of [[0.16, 0.18], [0.5, 0.36], [0.35, 0.56], [0.15, 0.75], [0.38, 0.77]]) {
+  for (const [x, y] of [
+    [0.16, 0.18],
+    [0.5, 0.36],
+    [0.35, 0.56],
+    [0.15, 0.75],
+    [0.38, 0.77],
+  ]) {
     await page.mouse.click(...(await findPhotoPoint(page, x, y)));
   }
   await page.getByLabel('Board name').fill('Garage board');
@@ -105,7 +116,9 @@ test('editor', async ({ page }) => {
 });
 
 test('board in use, before its photo has synced', async ({ page }) => {
-  const board = buildCustomBoard({ name: 'The long ash board above the kitchen door at my parents’ inn' });
+  const board = buildCustomBoard({
+    name: 'The long ash board above the kitchen door at my parents’ inn',
+  });
   const plans = [buildPlanOnBoard(board), { ...buildPlanOnBoard(board), name: 'Spring endurance' }];
   await openApp(page, { path: `/boards/${board.id}`, records: { boards: [board], plans } });
   await expect(page.getByText(board.name)).toBeVisible();

@@ -18,7 +18,10 @@ export async function createBoardPhoto(widthPx: number): Promise<Buffer> {
     <rect x="110" y="760" width="980" height="140" fill="#3b3a39"/>
   </svg>`;
   const board = await sharp(BOARD_IMAGE_PATH).resize(1_080).png().toBuffer();
-  const scene = await sharp(Buffer.from(wall)).composite([{ input: board }]).png().toBuffer();
+  const scene = await sharp(Buffer.from(wall))
+    .composite([{ input: board }])
+    .png()
+    .toBuffer();
   return sharp(scene)
     .rotate(-90)
     .resize({ height: widthPx })
@@ -41,7 +44,11 @@ export async function findPhotoPoint(page: Page, x: number, y: number): Promise<
   return [box.x + x * box.width, box.y + y * box.height];
 }
 
-export async function dragMouse(page: Page, from: [number, number], to: [number, number]): Promise<void> {
+export async function dragMouse(
+  page: Page,
+  from: [number, number],
+  to: [number, number],
+): Promise<void> {
   await page.mouse.move(...from);
   await page.mouse.down();
   await page.mouse.move(...to, { steps: 6 });

@@ -1,5 +1,11 @@
 import type { CustomBoard } from '@hangboard/core';
-import { buildExercise, buildGrip, buildPlan, buildSession, createTestId } from '@hangboard/core/testing';
+import {
+  buildExercise,
+  buildGrip,
+  buildPlan,
+  buildSession,
+  createTestId,
+} from '@hangboard/core/testing';
 
 const TIMESTAMP = '2027-01-04T09:00:00.000Z';
 
@@ -14,8 +20,24 @@ export function buildCustomBoard(overrides: Partial<CustomBoard> = {}): CustomBo
     photoFileName: `${createTestId()}.jpg`,
     aspectRatio: 2,
     grips: [
-      buildGrip({ number: 1, side: 'center', type: 'edge', depthMm: 20, fingerCount: null, x: 0.25, y: 0.5 }),
-      buildGrip({ number: 2, side: 'center', type: 'jug', depthMm: null, fingerCount: null, x: 0.5, y: 0.1 }),
+      buildGrip({
+        number: 1,
+        side: 'center',
+        type: 'edge',
+        depthMm: 20,
+        fingerCount: null,
+        x: 0.25,
+        y: 0.5,
+      }),
+      buildGrip({
+        number: 2,
+        side: 'center',
+        type: 'jug',
+        depthMm: null,
+        fingerCount: null,
+        x: 0.5,
+        y: 0.1,
+      }),
     ],
     createdAt: TIMESTAMP,
     ...overrides,

@@ -18,10 +18,10 @@ export interface Material {
 }
 
 // Where the catalog states no colour: beech, steamed beech, birch, poplar, ash, maple and oak.
-const WOOD_COLORS = ['#e2bd8f', '#dcb088', '#e8cca0', '#dcc296', '#e4c08e', '#ebcfa9', '#d2a772'];
+const WOOD_COLORS = ['#e2bd8f', '#dcb283', '#e8cca0', '#dcc296', '#e4c08e', '#ebcfa9', '#d2a772'];
 const RESIN_COLORS = ['#b9bcbd', '#9aa1a6', '#c4bfb4', '#848b90'];
 /** Keeps a black board distinct from the dark theme's surfaces. */
-const MIN_REFLECTANCE = 0.05;
+const MIN_REFLECTANCE = 0.065;
 
 export const GAMMA = 2.2;
 

@@ -7,7 +7,7 @@ import { CHANNEL_COUNT, shadeBoard } from './shading';
 
 /** Fills a picker card at about 2.7 pixels a point. */
 const THUMBNAIL_SIZE_PX = { width: 864, height: 400 };
-const WEBP_OPTIONS = { quality: 78, alphaQuality: 80, effort: 4 };
+const WEBP_OPTIONS = { quality: 80, alphaQuality: 85, effort: 4 };
 
 export interface RenderedBoard {
   image: Buffer;

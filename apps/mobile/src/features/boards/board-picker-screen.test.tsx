@@ -8,7 +8,9 @@ import { findBoard, readDefaultBoard } from './board-queries';
 const BUILT_IN_URL = `/boards/${INITIAL_BOARD_ID}`;
 
 function listBoardNames() {
-  return screen.queryAllByRole('radio', { name: /grips?/ }).map((card) => card.props.accessibilityLabel.split(',')[0]);
+  return screen
+    .queryAllByRole('radio', { name: /grips?/ })
+    .map((card) => card.props.accessibilityLabel.split(',')[0]);
 }
 
 async function readDepths(database, gripNumber) {
@@ -26,7 +28,11 @@ describe('Board Picker', () => {
   it("lists the user's boards, then the well-known ones", async () => {
     await renderApp({ url: '/boards', records: { boards: [buildCustomBoard()] } });
 
-    expect(listBoardNames().slice(0, 3)).toEqual(['Garage board', 'Beastmaker 1000', 'Beastmaker 2000']);
+    expect(listBoardNames().slice(0, 3)).toEqual([
+      'Garage board',
+      'Beastmaker 1000',
+      'Beastmaker 2000',
+    ]);
   });
 
   it('finds a board without its accent', async () => {
@@ -71,7 +77,10 @@ describe('details of a built-in board', () => {
 
     await press(/^Grip 10, left/);
 
-    expect(screen.getAllByTestId(/^grip-outline-/).map(({ props }) => props.testID)).toEqual(['grip-outline-10-left', 'grip-outline-10-right']);
+    expect(screen.getAllByTestId(/^grip-outline-/).map(({ props }) => props.testID)).toEqual([
+      'grip-outline-10-left',
+      'grip-outline-10-right',
+    ]);
   });
 
   it('applies a measured depth with a decimal comma to both grips of the pair', async () => {
@@ -87,7 +96,9 @@ describe('details of a built-in board', () => {
 
     await measureGrip10('18');
 
-    expect(findBuiltInBoard(INITIAL_BOARD_ID).grips.find(({ number }) => number === 10).depthMm).toBe(20);
+    expect(
+      findBuiltInBoard(INITIAL_BOARD_ID).grips.find(({ number }) => number === 10).depthMm,
+    ).toBe(20);
   });
 
   it('states the limit for a depth outside it', async () => {

@@ -29,7 +29,9 @@ describe('custom board writes', () => {
   ])('%s', async (_, keptGripIndex, expectedGripCount) => {
     const { database } = await createServicesWithPlan();
 
-    await database.write((transaction) => saveCustomBoard(transaction, { ...board, grips: [board.grips[keptGripIndex]] }));
+    await database.write((transaction) =>
+      saveCustomBoard(transaction, { ...board, grips: [board.grips[keptGripIndex]] }),
+    );
 
     expect((await findRecord(database, 'boards', board.id)).grips).toHaveLength(expectedGripCount);
   });
@@ -46,11 +48,17 @@ describe('custom board writes', () => {
 describe('deleteUnusedPhotos', () => {
   it.each([
     ['deletes the photo of a board that sync deleted', { deleted: true }, []],
-    ['keeps the photo of a board that this version cannot read', { grips: 'new format' }, [board.photoFileName]],
+    [
+      'keeps the photo of a board that this version cannot read',
+      { grips: 'new format' },
+      [board.photoFileName],
+    ],
   ])('%s', async (_, changes, expectedFileNames) => {
     const services = await createTestServices();
     await services.photoStore.writePhoto(board.photoFileName, new Uint8Array(1));
-    await services.database.write((transaction) => putRecord(transaction, 'boards', { ...board, ...changes }));
+    await services.database.write((transaction) =>
+      putRecord(transaction, 'boards', { ...board, ...changes }),
+    );
 
     await deleteUnusedPhotos(services);
 

@@ -5,7 +5,10 @@ import * as ImagePicker from 'expo-image-picker';
 import { createExpoPhotoPickerService } from './expo-photo-picker-service';
 
 jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -22,7 +25,12 @@ let saveAsync;
 
 beforeEach(() => {
   jest.resetAllMocks();
-  saveAsync = jest.fn(async () => ({ uri: PHOTO.uri, width: 3_000, height: 4_000, base64: '/9j/' }));
+  saveAsync = jest.fn(async () => ({
+    uri: PHOTO.uri,
+    width: 3_000,
+    height: 4_000,
+    base64: '/9j/',
+  }));
   context = {
     crop: jest.fn(() => context),
     resize: jest.fn(() => context),
@@ -43,7 +51,10 @@ describe('picking', () => {
   it('decodes a photo at no more than 4,096 px', async () => {
     await service.choosePhoto();
 
-    expect(Image.loadAsync).toHaveBeenCalledWith({ uri: 'file:///cache/original.heic' }, { maxWidth: 4_096, maxHeight: 4_096 });
+    expect(Image.loadAsync).toHaveBeenCalledWith(
+      { uri: 'file:///cache/original.heic' },
+      { maxWidth: 4_096, maxHeight: 4_096 },
+    );
   });
 
   it('reports a cancelled picker', async () => {
@@ -85,7 +96,12 @@ describe('encodePhoto', () => {
   it('crops in whole pixels', async () => {
     await service.encodePhoto(PHOTO, { left: 0.5, top: 0.25, right: 1, bottom: 0.50001 });
 
-    expect(context.crop).toHaveBeenCalledWith({ originX: 1_500, originY: 1_000, width: 1_500, height: 1_001 });
+    expect(context.crop).toHaveBeenCalledWith({
+      originX: 1_500,
+      originY: 1_000,
+      width: 1_500,
+      height: 1_001,
+    });
   });
 
   it.each([

@@ -38,7 +38,9 @@ async function saveBoard({ database }, name = 'Garage board') {
 }
 
 function listMarkerLabels() {
-  return screen.queryAllByLabelText(/^Grip \d+,/).map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
+  return screen
+    .queryAllByLabelText(/^Grip \d+,/)
+    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 }
 
 describe('Board Editor', () => {
@@ -96,13 +98,18 @@ describe('Board Editor', () => {
     await typeText('From the left', '40');
     await press('Done');
 
-    expect((await saveBoard(services)).grips).toMatchObject([{ type: 'pocket', depthMm: 7.5, fingerCount: 2, x: 0.4 }]);
+    expect((await saveBoard(services)).grips).toMatchObject([
+      { type: 'pocket', depthMm: 7.5, fingerCount: 2, x: 0.4 },
+    ]);
   });
 
   it('needs a name and a grip to save', async () => {
     await saveBoard(await openEditorWithPhoto(), '  ');
 
-    expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual(['Mark at least one grip', 'Enter a name']);
+    expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
+      'Mark at least one grip',
+      'Enter a name',
+    ]);
   });
 
   it('keeps the edits when the save fails', async () => {
@@ -161,7 +168,10 @@ describe('photos', () => {
 
   it('continues with a photo that Android delivered after destroying the app', async () => {
     const photo = { uri: 'file:///cache/pending.jpg', widthPx: 400, heightPx: 300 };
-    await renderApp({ url: '/boards/new', prepare: ({ photoPicker }) => photoPicker.setResult('pending', { status: 'picked', photo }) });
+    await renderApp({
+      url: '/boards/new',
+      prepare: ({ photoPicker }) => photoPicker.setResult('pending', { status: 'picked', photo }),
+    });
 
     expect(screen.getByText('Crop photo')).toBeOnTheScreen();
   });
@@ -188,7 +198,9 @@ describe('photos', () => {
     await restartApp(services, `/boards/${board.id}`);
     setWidth('zoom-viewport', 280);
 
-    expect(screen.getByTestId('board-photo').props.source).toEqual([{ uri: `file:///new-container/${board.photoFileName}` }]);
+    expect(screen.getByTestId('board-photo').props.source).toEqual([
+      { uri: `file:///new-container/${board.photoFileName}` },
+    ]);
     expect(screen.getByTestId('grip-marker')).toHaveStyle({ left: '25%', top: '50%' });
   });
 });
