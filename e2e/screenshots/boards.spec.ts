@@ -1,7 +1,7 @@
+import { buildCustomBoard, buildPlanOnBoard } from '@hangboard/boards/testing';
 import { createTestId } from '@hangboard/core/testing';
 import { expect, test } from '@playwright/test';
 
-import { buildCustomBoard, buildPlanOnBoard } from '../../apps/mobile/test/board-builders';
 import {
   chooseFromGallery,
   createBoardPhoto,

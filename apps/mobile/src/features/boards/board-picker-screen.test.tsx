@@ -1,7 +1,7 @@
+import { buildCustomBoard, buildPlanOnBoard } from '@hangboard/boards/testing';
 import { findBuiltInBoard, INITIAL_BOARD_ID } from '@hangboard/boards';
 import { screen } from '@testing-library/react-native';
 
-import { buildCustomBoard, buildPlanOnBoard } from '../../../test/board-builders';
 import { press, renderApp, restartApp, typeText } from '../../../test/render-app';
 import { findBoard, readDefaultBoard } from './board-queries';
 

@@ -1,4 +1,4 @@
-import { buildCustomBoard, buildPlanOnBoard } from '../../../test/board-builders';
+import { buildCustomBoard, buildPlanOnBoard } from '@hangboard/boards/testing';
 import { createTestServices } from '../../../test/create-test-services';
 import { findRecord, putRecord, saveRecord } from '../../database/record-store';
 import { readDefaultBoard } from './board-queries';

@@ -1,8 +1,8 @@
+import { buildCustomBoard, buildPlanOnBoard } from '@hangboard/boards/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { buildCustomBoard, buildPlanOnBoard } from '../../../../test/board-builders';
 import { flushUpdates, press, renderApp, restartApp, typeText } from '../../../../test/render-app';
 import { listRecords } from '../../../database/record-store';
 
