@@ -1,11 +1,11 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 
 import { useDatabaseMutation } from '../../database/database-hooks';
 import { useServices } from '../../services/services-context';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
 import { IconButton } from '../../ui/icon-button';
@@ -65,7 +65,7 @@ export function BoardDetailsScreen(): ReactNode {
     </>
   );
   const footer = isDefault ? (
-    <Button variant="secondary" icon={Check} label="Used for new plans" disabled />
+    <Banner tone="success" message="New plans use this board." />
   ) : (
     <Button label="Use for new plans" onPress={() => saveDefaultBoard(boardId)} />
   );

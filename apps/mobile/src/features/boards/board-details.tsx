@@ -1,6 +1,7 @@
 import { findBuiltInBoard } from '@hangboard/boards';
 import { formatBoardName, formatGrip, type Grip } from '@hangboard/core';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -16,7 +17,7 @@ import { GripPicker } from './grip-picker';
 import { GripRow } from './grip-row';
 import { MeasurementSheet } from './measurement-sheet';
 
-const MAX_IMAGE_HEIGHT = 300;
+const IMAGE_HEIGHT_RANGE = { min: 170, max: 300 };
 const BUILT_IN_FOOTNOTE =
   'Depths come from makers and public sources, and boards vary. Tap a grip to enter what you measure on yours.';
 
@@ -47,13 +48,13 @@ export function BoardDetails({ board, onEdit }: BoardDetailsProps): ReactNode {
 
   const toolbar = selectedGrip ? (
     <>
-      <Text variant="bodyStrong" aria-live="polite" style={{ flex: 1 }}>
+      <Text variant="bodyStrong" aria-live="polite" style={styles.caption}>
         {selectedGrip.number} · {formatGrip(selectedGrip)}
       </Text>
       <Button variant="link" size="small" label="Edit" onPress={() => editGrip(selectedGrip.id)} />
     </>
   ) : (
-    <Text variant="caption" color="textMuted" style={{ flex: 1 }}>
+    <Text variant="caption" color="textMuted" style={styles.caption}>
       Tap a grip, or pinch to zoom
     </Text>
   );
@@ -73,7 +74,8 @@ export function BoardDetails({ board, onEdit }: BoardDetailsProps): ReactNode {
         <GripPicker
           board={board}
           highlight={highlight}
-          maxHeight={MAX_IMAGE_HEIGHT}
+          minHeight={IMAGE_HEIGHT_RANGE.min}
+          maxHeight={IMAGE_HEIGHT_RANGE.max}
           toolbar={toolbar}
           onGripPress={setSelectedGripId}
         />
@@ -101,3 +103,5 @@ export function BoardDetails({ board, onEdit }: BoardDetailsProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ caption: { flex: 1 } });

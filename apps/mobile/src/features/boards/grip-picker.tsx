@@ -17,7 +17,7 @@ import { ZoomableView } from './zoomable-view';
 
 type BoardGrip = Board['grips'][number];
 
-const MIN_HEIGHT = 104;
+const DEFAULT_MIN_HEIGHT = 120;
 /** A marker's size, as a fraction of the image's width. */
 const MARKER_OUTLINE = { width: 0.07, height: 0.07, rotationDeg: 0 };
 /** A tap selects the nearest grip within this fraction of the image's width. */
@@ -61,6 +61,8 @@ function getTargetStyle(grip: BoardGrip, imageSize: Size): ViewStyle {
 interface GripPickerProps {
   board: Board;
   highlight: GripHighlight;
+  /** Room for a flat board to grow into when it is zoomed. */
+  minHeight?: number;
   maxHeight: number;
   /** Replaces the button that opens the list of grips. */
   toolbar?: ReactNode;
@@ -71,6 +73,7 @@ interface GripPickerProps {
 export function GripPicker({
   board,
   highlight,
+  minHeight = DEFAULT_MIN_HEIGHT,
   maxHeight,
   toolbar,
   onGripPress,
@@ -92,7 +95,7 @@ export function GripPicker({
     <>
       <ZoomableView
         aspectRatio={board.aspectRatio}
-        minHeight={MIN_HEIGHT}
+        minHeight={minHeight}
         maxHeight={maxHeight}
         onTap={selectNearestGrip}
         toolbar={

@@ -8,6 +8,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
+import { createThemedStyles } from '../../ui/theme';
 import { RADII, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 import { type Size, useZoom, type ZoomTransform } from './use-zoom';
 
@@ -36,6 +37,7 @@ export function ZoomableView({
   toolbar,
   children,
 }: ZoomableViewProps): ReactNode {
+  const styles = useStyles();
   // The width within a card is assumed until the first layout.
   const cardContentWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + SPACING.lg);
   const [width, setWidth] = useState(cardContentWidth);
@@ -72,7 +74,7 @@ export function ZoomableView({
           <GestureDetector gesture={tap} touchAction={isZoomed ? 'none' : 'pan-y'}>
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
-          <Animated.View style={[styles.content, size, contentStyle]}>
+          <Animated.View pointerEvents="box-none" style={[size, contentStyle]}>
             {children({ size, transform })}
           </Animated.View>
         </View>
@@ -92,13 +94,13 @@ export function ZoomableView({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   container: { alignSelf: 'stretch', gap: SPACING.sm },
   viewport: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADII.field,
+    backgroundColor: colors.surface,
   },
-  content: { pointerEvents: 'box-none' },
-});
+}));

@@ -33,7 +33,7 @@ import { DraggableMarker } from './draggable-marker';
 import { GripSheet } from './grip-sheet';
 import type { DraftEditor } from './use-board-draft';
 
-const MIN_PHOTO_HEIGHT = 160;
+const MIN_PHOTO_HEIGHT = 180;
 const MAX_PHOTO_HEIGHT_PER_WINDOW_HEIGHT = 0.6;
 /** Where "Add a grip" puts its marker: off the centre line, so that it can be mirrored. */
 const DEFAULT_POINT = { x: 0.25, y: 0.5 };

@@ -110,7 +110,7 @@ export function MarkingStep({ editor, photo, photoImport, onSaved }: MarkingStep
         <TextField
           ref={nameRef}
           label="Board name"
-          placeholder="Garage board"
+          placeholder="For example, Garage board"
           value={draft.name}
           onChangeText={(name) => updateDraft({ name })}
           error={visibleErrors.name?.[0]}
