@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useDatabaseMutation, useDatabaseQuery } from '../../../database/database-hooks';
@@ -52,11 +52,26 @@ function BoardEditor({ source }: { source: DraftSource }): ReactNode {
     goBack();
   }
 
-  if (photoToCrop)
-    return <CropStep key={photoToCrop.uri} photo={photoToCrop} photoImport={photoImport} />;
-  if (!photo) return <PhotoSourceStep photoImport={photoImport} />;
+  function renderStep(): ReactNode {
+    if (photoToCrop)
+      return <CropStep key={photoToCrop.uri} photo={photoToCrop} photoImport={photoImport} />;
+    if (!photo) return <PhotoSourceStep photoImport={photoImport} />;
+    return (
+      <MarkingStep
+        editor={editor}
+        photo={photo}
+        photoImport={photoImport}
+        onSaved={leaveAfterSave}
+      />
+    );
+  }
+
   return (
-    <MarkingStep editor={editor} photo={photo} photoImport={photoImport} onSaved={leaveAfterSave} />
+    <>
+      {/* The swipe back of iOS would take the drags of markers, and of crop handles at the edge. */}
+      <Stack.Screen options={{ gestureEnabled: !photoToCrop, fullScreenGestureEnabled: false }} />
+      {renderStep()}
+    </>
   );
 }
 
