@@ -1,5 +1,5 @@
 import helmet from '@fastify/helmet';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyPluginCallback } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { accountRoutes } from './accounts/account-routes';
@@ -8,7 +8,7 @@ import type { Dependencies } from './dependencies';
 import { healthRoutes } from './health/health-routes';
 import { ApiError } from './http/api-error';
 import { handleError } from './http/error-handler';
-import { createLoggerOptions } from './http/logger';
+import { createLoggerOptions, SingleLineLogController } from './http/logger';
 import { registerOpenApi } from './http/openapi';
 import { addRequestGuards } from './http/request-guards';
 import { legalRoutes } from './legal/legal-routes';
@@ -22,11 +22,25 @@ import { syncRoutes } from './sync/sync-routes';
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 
+/** What a browser can open gets security headers. They would only slow down the app's calls. */
+const browserRoutes: FastifyPluginCallback<Dependencies> = (app, dependencies, done) => {
+  // Pages link only to their own origin, so upgrading adds nothing and breaks plain HTTP on a LAN.
+  app.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  app.register(deletionPageRoutes, dependencies);
+  app.register(shareRoutes, dependencies);
+  app.register(legalRoutes, dependencies);
+  app.register(assetRoutes);
+  done();
+};
+
 /** Assembles the app. Plugins load when it starts, so the caller can still register its own. */
 export function buildApp(dependencies: Dependencies): FastifyInstance {
   const { config } = dependencies;
   const app = Fastify({
     logger: createLoggerOptions(dependencies),
+    logController: new SingleLineLogController(),
     trustProxy: config.TRUSTED_PROXIES ?? false,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -40,22 +54,15 @@ export function buildApp(dependencies: Dependencies): FastifyInstance {
   });
   app.decorateRequest('accountId', null);
 
-  // Pages link only to their own origin, so upgrading adds nothing and breaks plain HTTP on a LAN.
-  app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
   addRequestGuards(app, config);
   registerOpenApi(app, config);
 
   app.register(healthRoutes, dependencies);
   app.register(accountRoutes, dependencies);
-  app.register(deletionPageRoutes, dependencies);
   app.register(syncRoutes, dependencies);
   app.register(photoRoutes, dependencies);
-  app.register(shareRoutes, dependencies);
   app.register(appLinkRoutes, dependencies);
   app.register(purchaseRoutes, dependencies);
-  app.register(legalRoutes, dependencies);
-  app.register(assetRoutes);
+  app.register(browserRoutes, dependencies);
   return app;
 }

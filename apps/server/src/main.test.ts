@@ -14,7 +14,7 @@ function startProductionServer() {
       ...process.env,
       HOST: '127.0.0.1',
       PORT: '0',
-      LOG_LEVEL: 'info',
+      LOG_LEVEL: 'debug',
       DATABASE_URL: inject('databaseUrl'),
       SMTP_URL: 'smtp://127.0.0.1',
       PUBLIC_URL: 'https://hangboard.example',

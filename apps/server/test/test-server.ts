@@ -72,7 +72,7 @@ export async function createTestServer({
   const config = parseDevConfig({
     DATABASE_URL: inject('databaseUrl'),
     PUBLIC_URL: 'https://hangboard.example',
-    LOG_LEVEL: 'info',
+    LOG_LEVEL: 'debug',
     ...environment,
   });
   const database = connectDatabase(config.DATABASE_URL);

@@ -1,5 +1,10 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyRequest, FastifyServerOptions } from 'fastify';
+import {
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+  LogController,
+} from 'fastify';
 
 import type { Dependencies } from '../dependencies';
 
@@ -21,6 +26,23 @@ function serializeError(error: Error): { type: string; message: string; stack: s
 /** Logs the route pattern instead of the URL, which can hold a share code. */
 function serializeRequest(request: FastifyRequest): { method: string; url?: string } {
   return { method: request.method, url: request.routeOptions.url };
+}
+
+/** Writes one line for each request, instead of one at its start and one at its end. */
+export class SingleLineLogController extends LogController {
+  override incomingRequest(request: FastifyRequest): void {
+    request.log.debug({ req: request }, 'incoming request');
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) reply.log.error({ ...fields, err: error }, 'request errored');
+    else reply.log.info(fields, 'request completed');
+  }
 }
 
 export function createLoggerOptions({

@@ -114,6 +114,14 @@ describe('page', () => {
     expect(body).not.toContain('<script>');
   });
 
+  it('allows no script from another origin', async () => {
+    const { friend, share } = await sharePlan();
+
+    const { headers } = await friend.request({ url: share.url });
+
+    expect(headers['content-security-policy']).toContain("script-src 'self'");
+  });
+
   it('explains an unknown code', async () => {
     const client = (await createTestServer()).createClient();
 

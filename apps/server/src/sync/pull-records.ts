@@ -8,10 +8,13 @@ const PAGE_RECORD_COUNT = 500;
 /** A page ends with the record that crosses this size, so that it loads on a slow connection. */
 const PAGE_BYTES = 512 * 1024;
 
+// The upper bound excludes no row. With it, PostgreSQL expects a narrow range, so it reads the index
+// in order instead of sorting a long history, and it reuses one plan for every cursor.
 function selectChanges(table: 'plans' | 'records'): string {
   return `(
     select collection, id, version, body, is_conflict_copy, sequence, size_bytes from ${table}
-    where owner_id = accounts.id and sequence > $2 and ($3::text is null or collection = $3)
+    where owner_id = accounts.id and sequence > $2 and sequence <= accounts.last_sequence
+      and ($3::text is null or collection = $3)
     order by sequence limit ${PAGE_RECORD_COUNT}
   )`;
 }
