@@ -34,7 +34,11 @@ export function listEarnedMedals(medals: readonly Medal[]): Medal[] {
 export function listLockedMedals(medals: readonly Medal[]): Medal[] {
   return medals
     .filter(({ earnedAt }) => earnedAt === null)
-    .sort((first, second) => second.progress / second.threshold - first.progress / first.threshold);
+    .sort(
+      (first, second) =>
+        second.progress / second.threshold - first.progress / first.threshold ||
+        first.threshold - second.threshold,
+    );
 }
 
 /** Returns the locked medals whose condition is met. */

@@ -9,11 +9,11 @@ export async function awardDueMedals(
   database: Database,
   today: string,
   changedTopics: ReadonlySet<Topic> | null,
+  shouldReveal = (): boolean => false,
 ): Promise<void> {
   const dueMedals = listDueMedals(await measureMedals(database, today, changedTopics));
   if (dueMedals.length === 0) return;
-  // Only a write made on this phone queues an upload. History that arrives by sync gets no reveal.
-  const hasReveal = changedTopics?.has('outbox') ?? false;
+  const hasReveal = shouldReveal();
   await database.write(async (transaction) => {
     for (const { code } of dueMedals) await awardMedal(transaction, code, { hasReveal });
   });

@@ -18,7 +18,7 @@ const SHELF_MEDAL_COUNT = 4;
 function listShelfMedals(medals: readonly Medal[]): Medal[] {
   const lockedMedals = listLockedMedals(medals);
   const nextMedals = lockedMedals.filter(
-    ({ metric }, index) => lockedMedals[index - 1]?.metric !== metric,
+    ({ metric }, index) => lockedMedals.findIndex((medal) => medal.metric === metric) === index,
   );
   return [...listEarnedMedals(medals), ...nextMedals].slice(0, SHELF_MEDAL_COUNT);
 }

@@ -70,6 +70,16 @@ describe('the reveal', () => {
     expect(screen.getByText('Good beta')).toBeOnTheScreen();
   });
 
+  it('follows a workout that is saved while a medal check is running', async () => {
+    const services = await renderApp({ tier: 'yearly' });
+    act(() => services.appState.setForeground(false));
+    await act(() => {
+      services.appState.setForeground(true);
+      return services.database.write((transaction) => saveWorkout(transaction, buildWorkout()));
+    });
+    expect(await screen.findByText('New medal')).toBeOnTheScreen();
+  });
+
   it('shows once', async () => {
     const services = await renderApp({ tier: 'yearly' });
     await saveFirstWorkout(services);
