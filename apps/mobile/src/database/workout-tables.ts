@@ -50,8 +50,17 @@ export const workoutSets = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.workoutId, table.rowIndex] }),
+    // The trailing columns let a chart read a series without visiting the table's pages.
     index('workout_sets_series_date')
-      .on(table.seriesKey, table.date, table.startedAt)
+      .on(
+        table.seriesKey,
+        table.date,
+        table.startedAt,
+        table.totalLoadKg,
+        table.addedKg,
+        table.bodyWeightKg,
+        table.workoutId,
+      )
       .where(sql`series_key is not null`),
     index('workout_sets_series_load')
       .on(table.seriesKey, sql`total_load_kg desc`, table.date)

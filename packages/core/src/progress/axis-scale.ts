@@ -14,6 +14,10 @@ export function calculateAxisScale(values: readonly number[]): AxisScale {
   if (!Number.isFinite(highest - lowest)) {
     throw new RangeError(`values must be finite and not empty, received [${values.join()}]`);
   }
+  if (highest - lowest < 1) {
+    // A flat line runs through the middle of the chart.
+    return { min: Math.max(0, Math.round((lowest + highest) / 2) - 1), step: 1, sectionCount: 2 };
+  }
   for (let magnitude = 1; ; magnitude *= 10) {
     for (const step of STEP_MULTIPLES.map((multiple) => multiple * magnitude)) {
       // One step below a lowest value that is itself round keeps the line off the bottom edge.

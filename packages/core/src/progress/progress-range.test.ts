@@ -20,6 +20,10 @@ describe('calculateDateRange', () => {
     expect(calculateDateRange(range, TODAY, '2020-05-01').startDate).toBe(expectedDate);
   });
 
+  it('omits the time before the first entry', () => {
+    expect(calculateDateRange('year', TODAY, '2026-11-02').startDate).toBe('2026-11-02');
+  });
+
   it('spans a month for all of a shorter history', () => {
     expect(calculateDateRange('all', TODAY, '2027-01-14').startDate).toBe('2026-12-16');
   });

@@ -24,16 +24,18 @@ export interface WeeklyHangTime extends DateRange {
   hangTimeSec: number;
 }
 
-/** `all` starts at `firstDate`, the date of the first entry, and spans at least a month. */
+/** A range spans at least a month, and beyond that starts no earlier than the first entry. */
 export function calculateDateRange(
   range: ProgressRange,
   today: string,
   firstDate: string | null,
 ): DateRange {
-  const monthCount = MONTH_COUNTS[range === 'all' ? 'month' : range];
-  const startDate = addDays(addMonths(today, -monthCount), 1);
-  const startsEarlier = range === 'all' && firstDate !== null && firstDate < startDate;
-  return { startDate: startsEarlier ? firstDate : startDate, endDate: today };
+  const getStartDate = (monthCount: number): string => addDays(addMonths(today, -monthCount), 1);
+  const monthStartDate = getStartDate(1);
+  const earliestDate =
+    firstDate !== null && firstDate < monthStartDate ? firstDate : monthStartDate;
+  const startDate = range === 'all' ? earliestDate : getStartDate(MONTH_COUNTS[range]);
+  return { startDate: startDate < earliestDate ? earliestDate : startDate, endDate: today };
 }
 
 function createBuckets(dateRange: DateRange, unitDayCount: number, maxCount: number): DateBuckets {

@@ -1,15 +1,21 @@
 import type { Exercise, TestConditions } from '@hangboard/core';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useDatabaseQuery } from '../../database/database-hooks';
 import { useToday } from '../../services/calendar-context';
 import { ErrorState } from '../../ui/query-state';
+import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
+import { SPACING } from '../../ui/tokens';
+import { useBoard } from '../boards/board-queries';
+import { BoardView } from '../boards/board-view';
 import { useSettings } from '../settings/settings';
 import { BodyWeightSheet } from './body-weight-sheet';
 import {
   EXERCISE_LOAD_TOPICS,
   type ExerciseLoad,
+  type ExerciseLoads,
   getInitialAddedKg,
   readExerciseLoads,
 } from './exercise-loads';
@@ -25,7 +31,20 @@ interface LoadPromptProps {
   onCancel: () => void;
 }
 
-/** Turns percentages into loads. It shows a sheet only when it has to ask for something. */
+function SessionBoard({
+  boardId,
+  exercises,
+}: Pick<LoadPromptProps, 'boardId' | 'exercises'>): ReactNode {
+  const { data: board } = useBoard(boardId);
+  const gripIds = exercises.flatMap(({ leftGripId, rightGripId }) => [leftGripId, rightGripId]);
+  return board ? (
+    <View aria-hidden style={styles.board}>
+      <BoardView board={board} selectedGripIds={gripIds} />
+    </View>
+  ) : null;
+}
+
+/** Turns percentages into loads. It shows a screen only when it has to ask for something. */
 export function LoadPrompt({
   exercises,
   boardId,
@@ -67,35 +86,47 @@ export function LoadPrompt({
     );
   }
   if (!data || canStart) return null;
-  if (enteredConditions) {
+
+  function renderSheet({ context, loads }: ExerciseLoads): ReactNode {
+    if (enteredConditions) {
+      return (
+        <MaxTestSheet
+          conditions={enteredConditions}
+          bodyWeightKg={context.bodyWeightKg}
+          onDismiss={() => setEnteredConditions(null)}
+        />
+      );
+    }
+    if (hasStatus('bodyWeightMissing')) {
+      return (
+        <BodyWeightSheet
+          date={today}
+          initialWeightKg={null}
+          onDismiss={onCancel}
+          onSaved={() => void refetch()}
+        />
+      );
+    }
     return (
-      <MaxTestSheet
-        conditions={enteredConditions}
-        bodyWeightKg={data.context.bodyWeightKg}
-        onDismiss={() => setEnteredConditions(null)}
+      <MissingLoadsSheet
+        loads={loads}
+        onSubmit={onResolved}
+        onCancel={onCancel}
+        onEnterMaximum={setEnteredConditions}
+        onTakeTest={(conditions) => {
+          onCancel();
+          openMaxTest(conditions, boardId);
+        }}
       />
     );
   }
-  if (hasStatus('bodyWeightMissing')) {
-    return (
-      <BodyWeightSheet
-        date={today}
-        initialWeightKg={null}
-        onDismiss={onCancel}
-        onSaved={() => void refetch()}
-      />
-    );
-  }
+
   return (
-    <MissingLoadsSheet
-      loads={data.loads}
-      onSubmit={onResolved}
-      onCancel={onCancel}
-      onEnterMaximum={setEnteredConditions}
-      onTakeTest={(conditions) => {
-        onCancel();
-        openMaxTest(conditions, boardId);
-      }}
-    />
+    <Screen>
+      <SessionBoard boardId={boardId} exercises={exercises} />
+      {renderSheet(data)}
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({ board: { paddingTop: SPACING.xxxl } });

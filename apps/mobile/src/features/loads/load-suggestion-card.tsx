@@ -2,6 +2,7 @@ import { isRetestDue, localDateSchema, type MaxTest } from '@hangboard/core';
 import Gauge from 'lucide-react-native/icons/gauge';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -13,6 +14,7 @@ import { type LocalValue, readLocalValue, writeLocalValue } from '../../database
 import { useToday } from '../../services/calendar-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { SPACING } from '../../ui/tokens';
 import { useFormatters } from '../../ui/use-formatters';
 import { formatExerciseTitle } from '../exercises/exercise-labels';
 import { formatLoad, formatTestConditions } from '../progress/series-labels';
@@ -63,6 +65,7 @@ function BreakBanner({ advice }: { advice: BreakAdvice }): ReactNode {
         <Button
           size="small"
           label="Lower my loads"
+          style={styles.applyButton}
           onPress={() => applyLoads(planId, reductions)}
         />
       )}
@@ -108,3 +111,5 @@ export function LoadSuggestionCard(): ReactNode {
     lastTest && isRetestDue(lastTest, today) && dismissals?.retest !== lastTest.date;
   return isRetestShown ? <RetestBanner test={lastTest} /> : null;
 }
+
+const styles = StyleSheet.create({ applyButton: { marginVertical: SPACING.sm } });

@@ -9,7 +9,7 @@ import { RowGroup } from '../../ui/row-group';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useFormatters } from '../../ui/use-formatters';
-import { formatExerciseTitle } from '../exercises/exercise-labels';
+import { formatExerciseTitle, joinDetails } from '../exercises/exercise-labels';
 import { formatTestConditions } from '../progress/series-labels';
 import { AddedWeightStepper } from './added-weight-stepper';
 import { type ExerciseLoad, getInitialAddedKg } from './exercise-loads';
@@ -66,7 +66,7 @@ export function MissingLoadsSheet({
       onDismiss={onCancel}
       footer={<Button label="Start with these loads" onPress={submitLoads} />}
     >
-      {missingConditions ? (
+      {missingConditions && (
         <Banner
           icon={Gauge}
           title="This session works from your maximum"
@@ -85,15 +85,17 @@ export function MissingLoadsSheet({
             onPress={() => onEnterMaximum(missingConditions)}
           />
         </Banner>
-      ) : (
-        <Text color="textMuted">A minus means taking weight off, with a pulley or a band.</Text>
       )}
+      <Text color="textMuted">A minus takes weight off, with a pulley or a band.</Text>
       {loads
         .filter((load) => load.exercise.loadPercent !== undefined)
         .map((load) => (
           <RowGroup
             key={load.exercise.id}
-            title={formatExerciseTitle(load.exercise, load.grips)}
+            title={joinDetails([
+              load.exercise.isWarmUp && 'Warm-up',
+              formatExerciseTitle(load.exercise, load.grips),
+            ])}
             footnote={explainLoad(load, formatters)}
           >
             <AddedWeightStepper

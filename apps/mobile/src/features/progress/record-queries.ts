@@ -46,7 +46,7 @@ const lastTrainedDate = sql<string>`(
   select max(date) from workout_sets where series_key = series.key
 )`;
 
-/** Returns one record per series, the most recently trained series first. */
+/** Returns one record per series: strength before endurance, then the most recently trained. */
 export async function listPersonalRecords({ orm }: DatabaseReader): Promise<PersonalRecord[]> {
   const rows = await orm
     .select({
@@ -61,7 +61,11 @@ export async function listPersonalRecords({ orm }: DatabaseReader): Promise<Pers
     .from(seriesKeys)
     .innerJoin(workoutSets, isBestSetOfSeries)
     .orderBy(desc(lastTrainedDate), workoutSets.rowIndex);
-  return rows.map((row) => ({ ...row, series: parseSeriesKey(row.seriesKey) }));
+  const records = rows.map((row) => ({ ...row, series: parseSeriesKey(row.seriesKey) }));
+  return [
+    ...records.filter(({ series }) => series.kind === 'strength'),
+    ...records.filter(({ series }) => series.kind !== 'strength'),
+  ];
 }
 
 /** Returns the best total load in each series of `keys` outside the workout `workoutId`. */

@@ -23,7 +23,7 @@ export function formatSeriesName(series: StrengthSeries): string {
       formatMovement({ movement, movementName: movementName ?? undefined }),
     grips.map((grip) => [formatGrip(grip), grip.number].filter(Boolean).join(' no. ')).join(' / '),
     gripPosition && GRIP_POSITION_LABELS[gripPosition].toLowerCase(),
-    hangSec !== null && `${hangSec} s${kind === 'powerEndurance' ? ' endurance' : ''}`,
+    hangSec !== null && `${hangSec}\u00a0s${kind === 'powerEndurance' ? ' endurance' : ''}`,
     hand !== 'both' && HAND_MODE_LABELS[hand].toLowerCase(),
   ]);
 }

@@ -91,13 +91,8 @@ function StrengthTrend({ series, metric, points }: StrengthTrendData): ReactNode
 }
 
 interface StrengthCardProps {
-  /** One for each series, the most recently trained first. */
   records: readonly PersonalRecord[];
   dateRange: DateRange;
-}
-
-function isTwoHandedStrength({ series }: PersonalRecord): boolean {
-  return series.kind === 'strength' && series.hand === 'both';
 }
 
 export function StrengthCard({ records, dateRange }: StrengthCardProps): ReactNode {
@@ -106,7 +101,7 @@ export function StrengthCard({ records, dateRange }: StrengthCardProps): ReactNo
   const [metric, setMetric] = useState<StrengthMetric>('bodyWeightPercent');
   const record =
     records.find(({ seriesKey }) => seriesKey === selectedKey) ??
-    records.find(isTwoHandedStrength) ??
+    records.find(({ series }) => series.hand === 'both') ??
     records[0];
   // A lift has a total load before any body weight is known.
   const shownMetric = record?.bodyWeightKg === null ? 'totalLoad' : metric;

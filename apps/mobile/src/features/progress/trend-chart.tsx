@@ -68,7 +68,8 @@ export function TrendChart({
           data2={secondValues && buildLine(secondValues)}
           xOffset={0}
           xScale={axisProps.width - 2 * EDGE_SPACING}
-          spacing={0}
+          // The library closes the area at `spacing` times the last index, whatever `x` says.
+          spacing={(axisProps.width - 2 * EDGE_SPACING) / Math.max(dates.length - 1, 1)}
           initialSpacing={EDGE_SPACING}
           endSpacing={EDGE_SPACING}
           thickness={3}
@@ -78,7 +79,7 @@ export function TrendChart({
           dataPointsRadius={6}
           dataPointsColor1={colors.accent}
           dataPointsColor2={colors.text}
-          areaChart={!secondValues && dates.length > 1}
+          areaChart={!secondValues && dayCount > 0}
           startFillColor={colors.accent}
           endFillColor={colors.accent}
           startOpacity={0.3}

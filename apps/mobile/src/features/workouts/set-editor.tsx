@@ -39,9 +39,11 @@ export function SetEditor({ workout, onChange, onRemoveExercise }: SetEditorProp
       <SectionHeader
         title="Sets"
         action={
-          <Text variant="caption" color="textMuted">
-            Tap a set to correct it
-          </Text>
+          workout.exercises.length > 0 && (
+            <Text variant="caption" color="textMuted">
+              Tap a set to correct it
+            </Text>
+          )
         }
       />
       {workout.exercises.map((result, exerciseIndex) => (
