@@ -54,7 +54,7 @@ CREATE TABLE `workout_sets` (
 	PRIMARY KEY(`workout_id`, `row_index`)
 );
 --> statement-breakpoint
-CREATE INDEX `workout_sets_series_date` ON `workout_sets` (`series_key`,`date`,`started_at`) WHERE series_key is not null;--> statement-breakpoint
+CREATE INDEX `workout_sets_series_date` ON `workout_sets` (`series_key`,`date`,`started_at`,`total_load_kg`,`added_kg`,`body_weight_kg`,`workout_id`) WHERE series_key is not null;--> statement-breakpoint
 CREATE INDEX `workout_sets_series_load` ON `workout_sets` (`series_key`,total_load_kg desc,`date`) WHERE series_key is not null;--> statement-breakpoint
 CREATE TABLE `workouts` (
 	`id` text PRIMARY KEY NOT NULL,
