@@ -1,7 +1,7 @@
 import { NO_ENTITLEMENT } from '@hangboard/core';
 import { act, screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../../../test/render-app';
+import { advanceTime, press, renderApp } from '../../../test/render-app';
 import { signIn } from '../../../test/sign-in';
 
 describe('Paywall', () => {
@@ -89,6 +89,22 @@ describe('Paywall', () => {
 
     expect(screen.getByText('Checking your purchase')).toBeOnTheScreen();
     expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
+  });
+
+  it('keeps the offers on screen while a failed check is repeated', async () => {
+    await renderApp({
+      url: '/paywall',
+      prepare: ({ purchases }) =>
+        jest
+          .spyOn(purchases, 'getPurchases')
+          .mockRejectedValueOnce(new Error('unreachable'))
+          .mockReturnValue(new Promise(() => undefined)),
+    });
+    await screen.findAllByRole('radio');
+
+    await advanceTime(61_000);
+
+    expect(screen.getAllByRole('radio')).toHaveLength(3);
   });
 
   it("links to the server's terms and privacy notice", async () => {

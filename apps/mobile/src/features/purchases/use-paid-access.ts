@@ -20,7 +20,7 @@ export function usePaidAccess(): PaidAccess {
   const queryClient = useQueryClient();
   const router = useRouter();
   const isRestoring = useIsRestoring();
-  const { data: entitlement, isFetching, isPending } = useEntitlement();
+  const { data: entitlement, isFetching, isFetched } = useEntitlement();
 
   const requireAccess = useCallback(
     (action: () => void) => {
@@ -36,6 +36,6 @@ export function usePaidAccess(): PaidAccess {
   );
 
   const status = getAccessStatus(entitlement, clock.getNowMs());
-  const isChecking = isRestoring || isPending || (status === 'unconfirmed' && isFetching);
+  const isChecking = isRestoring || !isFetched || (status === 'unconfirmed' && isFetching);
   return { hasAccess: status === 'paid', status: isChecking ? 'checking' : status, requireAccess };
 }

@@ -1,4 +1,5 @@
 import { STORE_LABELS } from '@hangboard/core';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useDialogs } from '../../ui/dialogs';
@@ -14,6 +15,7 @@ import { usePaidAccess } from './use-paid-access';
  */
 export function usePaywallExit(isChangingPlan: boolean): void {
   const { askConfirmation } = useDialogs();
+  const isFocused = useIsFocused();
   const goBack = useGoBack();
   const manageSubscription = useManageSubscription();
   const { hasAccess } = usePaidAccess();
@@ -38,8 +40,8 @@ export function usePaywallExit(isChangingPlan: boolean): void {
   });
 
   useEffect(() => {
-    if (isDone) void leavePaywall();
-  }, [isDone]);
+    if (isDone && isFocused) void leavePaywall();
+  }, [isDone, isFocused]);
 
   // Closing the paywall without a purchase discards the action.
   useEffect(() => () => void takeGatedAction(), []);
