@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import MedalIcon from 'lucide-react-native/icons/medal';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../ui/button';
@@ -21,14 +21,15 @@ import { usePaidAccess } from '../purchases/use-paid-access';
 import { useMeasuredMedals } from './medal-queries';
 import { MedalTile } from './medal-tile';
 
-const COLUMN_COUNT = 2;
+// At the default text size. A narrower column breaks the words of a medal's title.
+const MIN_COLUMN_WIDTH = 96;
 
-/** A section title, or the medals of one grid row. */
-type GridItem = string | Medal[];
+/** A section title, or the cells of one grid row. */
+type GridItem = string | (Medal | undefined)[];
 
-function buildSection(title: string, medals: readonly Medal[]): GridItem[] {
-  const rows = Array.from({ length: Math.ceil(medals.length / COLUMN_COUNT) }, (_, rowIndex) =>
-    medals.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+function buildSection(title: string, medals: readonly Medal[], columnCount: number): GridItem[] {
+  const rows = Array.from({ length: Math.ceil(medals.length / columnCount) }, (_, rowIndex) =>
+    Array.from({ length: columnCount }, (_, index) => medals[rowIndex * columnCount + index]),
   );
   return rows.length === 0 ? [] : [title, ...rows];
 }
@@ -37,9 +38,9 @@ function renderGridItem({ item }: { item: GridItem }): ReactElement {
   if (typeof item === 'string') return <SectionHeader title={item} />;
   return (
     <Row gap="md" align="stretch" style={styles.row}>
-      {Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => (
+      {item.map((medal, columnIndex) => (
         <View key={columnIndex} style={styles.cell}>
-          {item[columnIndex] && <MedalTile medal={item[columnIndex]} />}
+          {medal && <MedalTile medal={medal} />}
         </View>
       ))}
     </Row>
@@ -48,12 +49,14 @@ function renderGridItem({ item }: { item: GridItem }): ReactElement {
 
 function MedalGrid({ medals }: { medals: Medal[] }): ReactNode {
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width >= 2 * MIN_COLUMN_WIDTH * fontScale ? 2 : 1;
   const earnedMedals = listEarnedMedals(medals);
   return (
     <FlashList
       data={[
-        ...buildSection('Earned', earnedMedals),
-        ...buildSection('Still to earn', listLockedMedals(medals)),
+        ...buildSection('Earned', earnedMedals, columnCount),
+        ...buildSection('Still to earn', listLockedMedals(medals), columnCount),
       ]}
       renderItem={renderGridItem}
       getItemType={(item) => typeof item}

@@ -76,7 +76,7 @@ export function MedalReveal({
 
   return (
     <ColorSchemeContext value="dark">
-      <Overlay onDismiss={onDismissAll}>
+      <Overlay label="New medal" onDismiss={onDismissAll}>
         <Animated.View
           entering={FadeIn}
           onAccessibilityEscape={onDismissAll}
