@@ -10,7 +10,7 @@ import {
   type SyncedRecord,
   type Workout,
 } from '@hangboard/core';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { replaceCheckInRow } from './check-in-rows';
 import type { DatabaseReader, Transaction } from './database';
@@ -85,52 +85,85 @@ async function replaceDerivedRows(
   if (collection === 'checkIns') await replaceCheckInRow(transaction, record as CheckIn);
 }
 
+/** Removes the rows derived from the stored version of a record that is about to be unreadable. */
+async function removeDerivedRows(
+  transaction: Transaction,
+  collection: string,
+  id: string,
+): Promise<void> {
+  if (collection !== 'workouts' && collection !== 'checkIns') return;
+  const stored = await findRecord(transaction, collection, id);
+  if (stored) await replaceDerivedRows(transaction, collection, { ...stored, deleted: true });
+}
+
 /**
- * Writes `record` unchanged, with the rows derived from it, and without an outbox entry.
- * Without `serverVersion`, the stored one stays.
+ * Writes at most 1,000 `newRecords` unchanged, with the rows derived from them, and without outbox
+ * entries. `serverVersions` has one entry for each record; without it, the stored versions stay.
  */
-export async function putRecord(
+export async function putRecords(
+  transaction: Transaction,
+  collection: string,
+  newRecords: readonly SyncedRecord[],
+  serverVersions?: readonly (string | null)[],
+): Promise<void> {
+  if (newRecords.length === 0) return;
+  const rows: (typeof records.$inferInsert)[] = [];
+  for (const [recordIndex, record] of newRecords.entries()) {
+    const { id, updatedAt, deleted } = record;
+    const isUnreadable = !isReadableRecord(collection, record);
+    if (isUnreadable) await removeDerivedRows(transaction, collection, id);
+    else await replaceDerivedRows(transaction, collection, record);
+    const serverVersion = serverVersions?.[recordIndex];
+    const body = JSON.stringify(record);
+    rows.push({ collection, id, updatedAt, deleted, serverVersion, body, isUnreadable });
+  }
+
+  await transaction.orm
+    .insert(records)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [records.collection, records.id],
+      set: {
+        updatedAt: sql`excluded.updated_at`,
+        deleted: sql`excluded.deleted`,
+        serverVersion: serverVersions && sql`excluded.server_version`,
+        body: sql`excluded.body`,
+        isUnreadable: sql`excluded.is_unreadable`,
+      },
+    });
+  transaction.markChanged(collection);
+}
+
+export function putRecord(
   transaction: Transaction,
   collection: string,
   record: SyncedRecord,
   serverVersion?: string | null,
 ): Promise<void> {
-  const isUnreadable = !isReadableRecord(collection, record);
-  if (isUnreadable && (collection === 'workouts' || collection === 'checkIns')) {
-    const replaced = await findRecord(transaction, collection, record.id);
-    if (replaced) await replaceDerivedRows(transaction, collection, { ...replaced, deleted: true });
-  }
-
-  const columns = {
-    updatedAt: record.updatedAt,
-    deleted: record.deleted,
-    body: JSON.stringify(record),
-    isUnreadable,
-    serverVersion,
-  };
-  await transaction.orm
-    .insert(records)
-    .values({ collection, id: record.id, ...columns })
-    .onConflictDoUpdate({ target: [records.collection, records.id], set: columns });
-
-  if (!isUnreadable) await replaceDerivedRows(transaction, collection, record);
-  transaction.markChanged(collection);
+  const serverVersions = serverVersion === undefined ? undefined : [serverVersion];
+  return putRecords(transaction, collection, [record], serverVersions);
 }
 
-/** Marks the record for upload. */
-export async function enqueueRecord(
+/** Marks at most 1,000 records for upload. */
+export async function enqueueRecords(
+  transaction: Transaction,
+  collection: string,
+  ids: readonly string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  await transaction.orm
+    .insert(outbox)
+    .values(ids.map((id) => ({ collection, id })))
+    .onConflictDoUpdate({ target: [outbox.collection, outbox.id], set: { rejectionCode: null } });
+  transaction.markChanged('outbox');
+}
+
+export function enqueueRecord(
   transaction: Transaction,
   collection: string,
   id: string,
 ): Promise<void> {
-  await transaction.orm
-    .insert(outbox)
-    .values({ collection, id })
-    .onConflictDoUpdate({
-      target: [outbox.collection, outbox.id],
-      set: { rejectionCode: null },
-    });
-  transaction.markChanged('outbox');
+  return enqueueRecords(transaction, collection, [id]);
 }
 
 /** Returns the fields of the stored `body` that only a newer app version defines. */

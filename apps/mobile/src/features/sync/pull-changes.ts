@@ -6,6 +6,7 @@ import {
   isReadableRecord,
   listRecordsWithTombstones,
   putRecord,
+  putRecords,
   saveRecord,
 } from '../../database/record-store';
 import { IS_UNREADABLE, outbox, records } from '../../database/record-tables';
@@ -29,14 +30,22 @@ async function applyPage(transaction: Transaction, page: PullPage): Promise<void
     .where(and(inArray(records.collection, collections), inArray(records.id, ids)));
   const localRowsByKey = new Map(localRows.map((row) => [`${row.collection}/${row.id}`, row]));
 
-  const conflictCopyIds = [...((await readSyncState(transaction)).conflictCopyIds ?? [])];
-  for (const { collection, id, version, record, isConflictCopy } of page.records) {
+  const changes = page.records.filter(({ collection, id, version }) => {
     const local = localRowsByKey.get(`${collection}/${id}`);
     // The server resolves a pending edit when it is uploaded, and replies with the winner.
-    if (local?.pendingId || local?.serverVersion === version) continue;
-    await putRecord(transaction, collection, record as SyncedRecord, version);
-    if (isConflictCopy) conflictCopyIds.push(id);
+    return !local?.pendingId && local?.serverVersion !== version;
+  });
+  for (const collection of collections) {
+    const collectionChanges = changes.filter((change) => change.collection === collection);
+    const newRecords = collectionChanges.map(({ record }) => record as SyncedRecord);
+    const versions = collectionChanges.map(({ version }) => version);
+    await putRecords(transaction, collection, newRecords, versions);
   }
+
+  const conflictCopyIds = [
+    ...((await readSyncState(transaction)).conflictCopyIds ?? []),
+    ...changes.filter(({ isConflictCopy }) => isConflictCopy).map(({ id }) => id),
+  ];
   const checkpoint = page.checkpoint ?? undefined;
   await updateSyncState(transaction, { cursor: page.cursor, checkpoint, conflictCopyIds });
 }
