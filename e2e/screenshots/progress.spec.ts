@@ -151,6 +151,7 @@ test('summary', async ({ page }) => {
   await expect(page.getByRole('timer')).toBeVisible();
   await page.clock.runFor(25_000);
   await page.getByRole('radio', { name: '3, Solid' }).click();
+  await expect(page.getByText(/^New best/)).toBeVisible();
   await captureScreen(page, 'summary');
   await pressButton(page, /^Apply/);
   await scrollToText(page, 'Next time');

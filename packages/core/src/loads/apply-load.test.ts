@@ -42,6 +42,10 @@ describe('applying a suggestion', () => {
     expect(applyToSessions(RAISE, sessions)).toEqual([10, 11]);
   });
 
+  it('does not raise a lighter planned load after missed reps', () => {
+    expect(applyToSessions(LOWER, [buildSessionAt(5)])).toEqual([5]);
+  });
+
   it('lowers a deload session', () => {
     const sessions = [buildSessionAt(10, { isDeload: true }), buildSessionAt(10)];
     expect(applyToSessions(LOWER, sessions)).toEqual([6, 6]);

@@ -1,6 +1,12 @@
 import type { Exercise, PlanDraft, Session } from '../plans';
 import { isSameLoad } from './load-increments';
-import type { LoadSuggestion } from './suggest-load';
+import type { LoadSuggestion, SuggestionReason } from './suggest-load';
+
+const MISSED_REP_REASONS: SuggestionReason[] = [
+  'missedReps',
+  'missedManyReps',
+  'missedRepsAtLimit',
+];
 
 /** The planned exercises that a suggestion changes. */
 export interface SuggestionTarget {
@@ -36,7 +42,7 @@ function isSameExercise(first: Exercise, second: Exercise): boolean {
 
 /**
  * Finds the next occurrence of an exercise, and the later ones that are planned at the same load.
- * Returns null when the exercise does not come up again.
+ * Returns null when the exercise does not come up again, or when its plan must stay as it is.
  */
 export function findSuggestionTarget({
   suggestion,
@@ -62,6 +68,9 @@ export function findSuggestionTarget({
   // Later percentages stay, so that they keep following the climber's tests.
   if (nextExercise.loadPercent !== undefined)
     return { nextExercise, exerciseIds: [nextExercise.id] };
+  // Missed reps never lead to more than the plan already asks for.
+  const hasMissedReps = MISSED_REP_REASONS.includes(suggestion.reason);
+  if (hasMissedReps && suggestion.addedKg > nextExercise.addedKg) return null;
   const exerciseIds = matches
     .filter((match) => match.loadPercent === undefined)
     .filter((match) => isSameLoad(match.addedKg, nextExercise.addedKg))

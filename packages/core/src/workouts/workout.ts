@@ -73,6 +73,8 @@ export const workoutSchema = syncedRecordSchema.extend({
   note: noteSchema,
   bodyWeightKg: bodyWeightKgSchema.nullable(),
   isDeload: z.boolean(),
+  /** The sets are the attempts of a max-hang test, which say nothing about training loads. */
+  isMaxTest: z.boolean().optional(),
   exercises: z.array(workoutExerciseSchema).max(MAX_EXERCISES_PER_SESSION),
 });
 export type Workout = z.infer<typeof workoutSchema>;

@@ -111,7 +111,7 @@ export function NextTimeSuggestions({ workout }: { workout: WorkoutDraft }): Rea
       />
     );
   });
-  return rows.length > 0 && <RowGroup title="Next time">{rows}</RowGroup>;
+  return rows.length > 0 && !workout.isMaxTest && <RowGroup title="Next time">{rows}</RowGroup>;
 }
 
 const styles = StyleSheet.create({ row: { paddingVertical: SPACING.lg } });

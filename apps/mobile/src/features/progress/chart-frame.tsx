@@ -1,14 +1,17 @@
 import type { AxisScale } from '@hangboard/core';
 import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { type LineChartPropsType, yAxisSides } from 'react-native-gifted-charts';
+import type { LineChartPropsType } from 'react-native-gifted-charts';
 
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { FONTS, MAX_FONT_SCALES, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
+import { MAX_FONT_SCALES, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 
 const PLOT_HEIGHT = 130;
+/** The space that the library leaves above the highest rule. */
+const PLOT_TOP = 10;
+const LABEL_LINE_HEIGHT = 16;
 const VALUE_LABEL_WIDTH = 30;
 const CARD_INSET = SCREEN_MARGIN + SPACING.lg;
 
@@ -20,10 +23,9 @@ type AxisProps = Pick<
   | 'maxValue'
   | 'stepValue'
   | 'noOfSections'
-  | 'yAxisLabelTexts'
-  | 'yAxisSide'
+  | 'hideYAxisText'
   | 'yAxisLabelWidth'
-  | 'yAxisTextStyle'
+  | 'yAxisExtraHeight'
   | 'yAxisThickness'
   | 'xAxisColor'
   | 'xAxisLabelsHeight'
@@ -41,6 +43,14 @@ interface ChartFrameProps {
   /** Receives the touch position from 0 to 1 across the plot, or null when a scroll takes over. */
   onTouch: (fraction: number | null) => void;
   children: (axisProps: AxisProps) => ReactNode;
+}
+
+function AxisLabel({ text }: { text: string }): ReactNode {
+  return (
+    <Text color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALES.condensed} style={styles.label}>
+      {text}
+    </Text>
+  );
 }
 
 /** Gives a chart its size, axes, touch handling and text alternative. */
@@ -79,12 +89,10 @@ export function ChartFrame({
           maxValue: step * sectionCount,
           stepValue: step,
           noOfSections: sectionCount,
-          yAxisLabelTexts: Array.from({ length: sectionCount + 1 }, (_, index) =>
-            String(min + index * step),
-          ),
-          yAxisSide: yAxisSides.RIGHT,
-          yAxisLabelWidth: VALUE_LABEL_WIDTH,
-          yAxisTextStyle: [styles.label, { color: colors.textMuted }],
+          // The library's labels grow without limit with the system text size.
+          hideYAxisText: true,
+          yAxisLabelWidth: 0,
+          yAxisExtraHeight: 0,
           yAxisThickness: 0,
           xAxisColor: colors.border,
           xAxisLabelsHeight: 0,
@@ -93,16 +101,14 @@ export function ChartFrame({
           disableScroll: true,
         })}
       </View>
+      <View aria-hidden style={styles.valueLabels}>
+        {Array.from({ length: sectionCount + 1 }, (_, index) => (
+          <AxisLabel key={index} text={String(min + (sectionCount - index) * step)} />
+        ))}
+      </View>
       <Row justify={dateLabels.length > 1 ? 'space-between' : 'center'} style={styles.dateLabels}>
         {dateLabels.map((label, index) => (
-          <Text
-            key={index}
-            color="textMuted"
-            maxFontSizeMultiplier={MAX_FONT_SCALES.condensed}
-            style={styles.label}
-          >
-            {label}
-          </Text>
+          <AxisLabel key={index} text={label} />
         ))}
       </Row>
     </View>
@@ -110,7 +116,16 @@ export function ChartFrame({
 }
 
 const styles = StyleSheet.create({
-  plot: { pointerEvents: 'none', overflow: 'hidden' },
+  plot: { pointerEvents: 'none', overflow: 'hidden', marginRight: VALUE_LABEL_WIDTH },
+  valueLabels: {
+    pointerEvents: 'none',
+    position: 'absolute',
+    top: PLOT_TOP - LABEL_LINE_HEIGHT / 2,
+    right: 0,
+    height: PLOT_HEIGHT + LABEL_LINE_HEIGHT,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
   dateLabels: { pointerEvents: 'none', marginRight: VALUE_LABEL_WIDTH },
-  label: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
+  label: { fontSize: 12, lineHeight: LABEL_LINE_HEIGHT },
 });

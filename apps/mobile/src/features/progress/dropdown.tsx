@@ -36,7 +36,7 @@ export function Dropdown<Value extends string>({
         >
           {selectedLabel}
         </Text>
-        <ChevronDown size={18} color={colors.text} />
+        <ChevronDown size={18} color={colors.text} style={styles.icon} />
       </Touchable>
       {isOpen && <OptionSheet {...group} onDismiss={() => setIsOpen(false)} />}
     </>
@@ -56,6 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
-  title: { marginVertical: -SPACING.md },
+  title: { marginVertical: -SPACING.md, paddingVertical: SPACING.md },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 }));

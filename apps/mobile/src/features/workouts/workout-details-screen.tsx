@@ -1,4 +1,9 @@
-import { listSeriesResults, type Workout, type WorkoutExercise } from '@hangboard/core';
+import {
+  isLongBreak,
+  listSeriesResults,
+  type Workout,
+  type WorkoutExercise,
+} from '@hangboard/core';
 import { useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -8,6 +13,7 @@ import type { ReactNode } from 'react';
 
 import { useDatabaseMutation } from '../../database/database-hooks';
 import { deleteRecord } from '../../database/record-store';
+import { useToday } from '../../services/calendar-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useDialogs } from '../../ui/dialogs';
@@ -85,6 +91,7 @@ function EffortCard({ workout: { effort, bodyWeightKg, note } }: { workout: Work
 
 function WorkoutDetails({ workout }: { workout: Workout }): ReactNode {
   const router = useRouter();
+  const today = useToday();
   const goBack = useGoBack();
   const showToast = useShowToast();
   const startWorkout = useStartWorkout();
@@ -113,6 +120,7 @@ function WorkoutDetails({ workout }: { workout: Workout }): ReactNode {
   }
 
   function repeatWorkout(): void {
+    if (workout.isMaxTest) return router.push('/max-test');
     const { title, boardId, isDeload } = workout;
     const exercises = workout.exercises.map((result) => result.exercise);
     startWorkout({ title, boardId, exercises, isDeload });
@@ -144,7 +152,7 @@ function WorkoutDetails({ workout }: { workout: Workout }): ReactNode {
       <EffortCard workout={workout} />
       <SectionHeader title="Sets" />
       <LoggedExercises workout={workout} />
-      {isLatest && <NextTimeSuggestions workout={workout} />}
+      {isLatest && !isLongBreak(workout.date, today) && <NextTimeSuggestions workout={workout} />}
     </Screen>
   );
 }

@@ -141,6 +141,15 @@ describe('saveBodyWeight', () => {
 });
 
 describe('findLastResult', () => {
+  it('skips the attempts of a max-hang test', async () => {
+    const workout = await save(buildEdgeWorkout(MONDAY, { addedKg: 5 }));
+    await save({ ...buildEdgeWorkout(TUESDAY, { addedKg: 30 }), isMaxTest: true });
+
+    const result = await findLastResult(database, buildEdgeExercise(), workout.exercises[0]);
+
+    expect(result.date).toBe(MONDAY);
+  });
+
   it('returns the latest log of the same exercise', async () => {
     const workout = await save(buildEdgeWorkout(MONDAY, { addedKg: 5 }));
     await save(buildEdgeWorkout('2027-01-01', { addedKg: 10 }));

@@ -101,7 +101,28 @@ export async function listLoggedSessions(
   return rows as LoggedWorkoutSession[];
 }
 
-/** Returns the latest log of an exercise with the same grip, position, movement and hang time. */
+async function findLastTrainingWorkout(
+  reader: DatabaseReader,
+  seriesKey: string,
+): Promise<Workout | null> {
+  for (let offset = 0; ; offset++) {
+    const [row] = await reader.orm
+      .select({ workoutId: workoutSets.workoutId })
+      .from(workoutSets)
+      .where(eq(workoutSets.seriesKey, seriesKey))
+      .orderBy(desc(workoutSets.date), desc(workoutSets.startedAt))
+      .limit(1)
+      .offset(offset);
+    if (!row) return null;
+    const workout = await findRecord(reader, 'workouts', row.workoutId);
+    if (workout && !workout.isMaxTest) return workout;
+  }
+}
+
+/**
+ * Returns the latest log of an exercise with the same grip, position, movement and hang time.
+ * Max-hang tests do not count.
+ */
 export async function findLastResult(
   reader: DatabaseReader,
   exercise: Exercise,
@@ -110,13 +131,7 @@ export async function findLastResult(
   if (exercise.isWarmUp) return null;
   const [hand = 'both'] = listExerciseHands(exercise);
   const seriesKey = formatSeriesKey(createStrengthSeries(exercise, grips, hand));
-  const [row] = await reader.orm
-    .select({ workoutId: workoutSets.workoutId })
-    .from(workoutSets)
-    .where(eq(workoutSets.seriesKey, seriesKey))
-    .orderBy(desc(workoutSets.date), desc(workoutSets.startedAt))
-    .limit(1);
-  const workout = row && (await findRecord(reader, 'workouts', row.workoutId));
+  const workout = await findLastTrainingWorkout(reader, seriesKey);
   if (!workout) return null;
 
   const matches = workout.exercises.filter(
