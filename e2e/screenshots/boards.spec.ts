@@ -105,7 +105,7 @@ test('editor', async ({ page }) => {
   await captureScreen(page, 'boards-editor-restored');
 
   await pressButton(page, 'Save board');
-  await pressButton(page, 'Nice');
+  await expect(page.getByText('Board saved')).toBeVisible();
   await navigateTo(page, '/boards');
   await expect(page.getByText('Board saved')).toBeHidden();
   await captureScreen(page, 'boards-picker-custom');

@@ -1,6 +1,7 @@
 import { buildCustomBoard, buildPlanOnBoard } from '@hangboard/boards/testing';
 import { createTestServices } from '../../../test/create-test-services';
 import { findRecord, putRecord, saveRecord } from '../../database/record-store';
+import { archiveRecords } from '../account/account-records';
 import { readDefaultBoard } from './board-queries';
 import { deleteCustomBoard, saveCustomBoard } from './board-repository';
 import { deleteUnusedPhotos } from './photo-cleanup';
@@ -46,6 +47,16 @@ describe('custom board writes', () => {
 });
 
 describe('deleteUnusedPhotos', () => {
+  it('keeps the photo of a board that belongs to a signed-out account', async () => {
+    const services = await createServicesWithPlan();
+    await services.photoStore.writePhoto(board.photoFileName, new Uint8Array(1));
+    await services.database.write((transaction) => archiveRecords(transaction, 'a@example.com'));
+
+    await deleteUnusedPhotos(services);
+
+    expect(await services.photoStore.listPhotoFileNames()).toEqual([board.photoFileName]);
+  });
+
   it.each([
     ['deletes the photo of a board that sync deleted', { deleted: true }, []],
     [

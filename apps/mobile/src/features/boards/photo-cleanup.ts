@@ -1,13 +1,34 @@
 import { and, eq } from 'drizzle-orm';
 import { useEffect } from 'react';
 
+import type { DatabaseReader } from '../../database/database';
 import { readLocalValue } from '../../database/local-values';
-import { records } from '../../database/record-tables';
+import { archivedRecords, records } from '../../database/record-tables';
 import type { Services } from '../../services/services';
 import { useServices } from '../../services/services-context';
 import { BOARD_DRAFTS } from './editor/board-draft';
 
 type PhotoServices = Pick<Services, 'database' | 'photoStore'>;
+
+/**
+ * Returns texts that contain the name of each photo in use. Raw bodies include the boards that
+ * the record store skips: those of a newer app version, and those of a signed-out account.
+ */
+async function listPhotoReferences(reader: DatabaseReader): Promise<string[]> {
+  const boardRows = await reader.orm
+    .select({ body: records.body })
+    .from(records)
+    .where(and(eq(records.collection, 'boards'), eq(records.deleted, false)));
+  const archivedBoardRows = await reader.orm
+    .select({ body: archivedRecords.body })
+    .from(archivedRecords)
+    .where(eq(archivedRecords.collection, 'boards'));
+  const drafts = Object.values((await readLocalValue(reader, BOARD_DRAFTS)) ?? {});
+  return [
+    ...[...boardRows, ...archivedBoardRows].map(({ body }) => body),
+    ...drafts.flatMap(({ photo }) => photo?.photoFileName ?? []),
+  ];
+}
 
 /**
  * Deletes the photo files that no board and no draft names. Never rejects, because the next call
@@ -18,17 +39,10 @@ export async function deleteUnusedPhotos({ database, photoStore }: PhotoServices
     // The files are listed first, so that a photo that is added meanwhile is kept.
     const fileNames = await photoStore.listPhotoFileNames();
     if (fileNames.length === 0) return;
-    // The raw bodies include boards from a newer app version, which the record store skips.
-    const boardRows = await database.orm
-      .select({ body: records.body })
-      .from(records)
-      .where(and(eq(records.collection, 'boards'), eq(records.deleted, false)));
-    const drafts = Object.values((await readLocalValue(database, BOARD_DRAFTS)) ?? {});
-
+    // One transaction, because a sign-in moves boards between the two tables.
+    const references = await database.write(listPhotoReferences);
     for (const fileName of fileNames) {
-      const isUsed =
-        boardRows.some(({ body }) => body.includes(fileName)) ||
-        drafts.some(({ photo }) => photo?.photoFileName === fileName);
+      const isUsed = references.some((reference) => reference.includes(fileName));
       if (!isUsed) await photoStore.deletePhoto(fileName);
     }
   } catch (error) {

@@ -1,6 +1,6 @@
 import type { GripPoint } from '@hangboard/core';
 import { useState } from 'react';
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -24,6 +24,7 @@ const IDENTITY: ZoomTransform = { scale: 1, x: 0, y: 0 };
 interface Zoom {
   transform: SharedValue<ZoomTransform>;
   gesture: ComposedGesture;
+  panGesture: PanGesture;
   isZoomed: boolean;
   toggleZoom: () => void;
   /** Converts a point of the viewport to fractions of the content, which exceed 0-1 outside it. */
@@ -67,6 +68,7 @@ export function useZoom(viewport: Size, content: Size): Zoom {
   return {
     transform,
     gesture: Gesture.Simultaneous(pinch, pan),
+    panGesture: pan,
     isZoomed,
     toggleZoom() {
       // Boards are symmetric, so the left half shows nearly every grip.

@@ -3,7 +3,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { IconButton } from '../../ui/icon-button';
@@ -16,6 +16,8 @@ export interface ZoomedContent {
   /** At scale 1. */
   size: Size;
   transform: SharedValue<ZoomTransform>;
+  /** A child that can be dragged must block this gesture. */
+  panGesture: PanGesture;
 }
 
 interface ZoomableViewProps {
@@ -44,7 +46,7 @@ export function ZoomableView({
   const contentHeight = Math.min(maxHeight, width / aspectRatio);
   const size = { width: contentHeight * aspectRatio, height: contentHeight };
   const height = Math.max(contentHeight, Math.min(minHeight, maxHeight));
-  const { transform, gesture, isZoomed, toggleZoom, convertToContentPoint } = useZoom(
+  const { transform, gesture, panGesture, isZoomed, toggleZoom, convertToContentPoint } = useZoom(
     { width, height },
     size,
   );
@@ -75,7 +77,7 @@ export function ZoomableView({
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
           <Animated.View pointerEvents="box-none" style={[size, contentStyle]}>
-            {children({ size, transform })}
+            {children({ size, transform, panGesture })}
           </Animated.View>
         </View>
       </GestureDetector>

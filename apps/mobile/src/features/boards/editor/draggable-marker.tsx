@@ -33,7 +33,7 @@ export function DraggableMarker({
   onMove,
   onDelete,
 }: DraggableMarkerProps): ReactNode {
-  const { size, transform } = content;
+  const { size, transform, panGesture } = content;
   const { x, y } = grip;
   const point = useSharedValue({ x, y });
   const touchStart = useSharedValue({ x: 0, y: 0 });
@@ -60,6 +60,7 @@ export function DraggableMarker({
     .withTestId(`marker-drag-${grip.number}-${grip.side}`)
     .minDistance(DRAG_MIN_DISTANCE)
     .maxPointers(1)
+    .blocksExternalGesture(panGesture)
     .onBegin((event) => touchStart.set({ x: event.absoluteX, y: event.absoluteY }))
     .onStart(() => isDragged.set(true))
     .onUpdate((event) => point.set(calculatePoint(event)))
@@ -77,11 +78,9 @@ export function DraggableMarker({
     .onEnd((_, isSuccess) => isSuccess && onPress());
 
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: point.get().x * size.width },
-      { translateY: point.get().y * size.height },
-      { scale: (isDragged.get() ? DRAGGED_SCALE : 1) / transform.get().scale },
-    ],
+    left: `${point.get().x * 100}%`,
+    top: `${point.get().y * 100}%`,
+    transform: [{ scale: (isDragged.get() ? DRAGGED_SCALE : 1) / transform.get().scale }],
   }));
 
   return (
@@ -105,8 +104,8 @@ export function DraggableMarker({
 const styles = StyleSheet.create({
   target: {
     position: 'absolute',
-    left: -TARGET_SIZE / 2,
-    top: -TARGET_SIZE / 2,
+    marginLeft: -TARGET_SIZE / 2,
+    marginTop: -TARGET_SIZE / 2,
     alignItems: 'center',
     justifyContent: 'center',
     width: TARGET_SIZE,

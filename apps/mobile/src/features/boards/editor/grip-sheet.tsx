@@ -14,7 +14,6 @@ import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { Button } from '../../../ui/button';
-import { ChipGroup } from '../../../ui/chip-group';
 import { RowGroup } from '../../../ui/row-group';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Sheet } from '../../../ui/sheet';
@@ -107,12 +106,14 @@ export function GripSheet({ grip, grips, onChange, onDelete, onClose }: GripShee
         control={control}
         name="type"
         render={({ field }) => (
-          <ChipGroup
-            label="Grip type"
-            options={TYPE_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
+          <LabeledField label="Type">
+            <SegmentedControl<Grip['type']>
+              label="Type"
+              options={TYPE_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </LabeledField>
         )}
       />
       <FormProvider {...form}>
