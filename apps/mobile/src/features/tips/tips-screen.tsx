@@ -18,12 +18,10 @@ export function TipsScreen(): ReactNode {
         <Fragment key={title}>
           <SectionHeader title={title} />
           {tips.map((tip) => (
-            <Card
-              key={tip.id}
-              aria-label={`${tip.title}. ${tip.summary}`}
-              onPress={() => router.push(`/tips/${tip.id}`)}
-            >
-              <TipIllustration tip={tip} />
+            <Card key={tip.id} onPress={() => router.push(`/tips/${tip.id}`)}>
+              <Column aria-hidden>
+                <TipIllustration tip={tip} />
+              </Column>
               <Column gap="xs">
                 <Text variant="headline">{tip.title}</Text>
                 <Text variant="caption" color="textMuted">
