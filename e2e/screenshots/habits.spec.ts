@@ -79,7 +79,7 @@ test('one habit', async ({ page }) => {
     tier: 'yearly',
     records: { checkIns: buildCheckIns(dates) },
   });
-  await page.getByRole('button', { name: /^Train\./ }).click();
+  await page.getByRole('button', { name: /^Train Mon/ }).click();
   await expect(page.getByText('January 2027')).toBeVisible();
   await captureScreen(page, 'habit');
 

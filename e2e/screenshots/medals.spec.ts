@@ -7,7 +7,7 @@ import { openApp } from '../support/open-app';
 
 test('achievements', async ({ page }) => {
   await openApp(page, { path: '/progress', tier: 'yearly', sampleData: 'month' });
-  const shelf = page.getByRole('button', { name: /^Achievements, [1-9]/ });
+  const shelf = page.getByRole('button', { name: /^Medals · [1-9]\d* of/i });
   await shelf.scrollIntoViewIfNeeded();
   await captureScreen(page, 'medal-shelf');
 

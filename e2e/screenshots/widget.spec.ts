@@ -23,7 +23,7 @@ const STATES = [
 for (const { name, text, seed } of STATES) {
   test(name, async ({ page }) => {
     await openApp(page, { path: '/widget', tier: 'yearly', ...seed });
-    await expect(page.getByText(text)).toBeVisible();
+    await expect(page.getByRole('img', { name: text })).toBeVisible();
     await captureScreen(page, name);
   });
 }

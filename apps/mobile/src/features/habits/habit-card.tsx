@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 
 import { useToday } from '../../services/calendar-context';
 import { Card } from '../../ui/card';
-import { formatCount } from '../../ui/formatters';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, useColors } from '../../ui/theme';
@@ -19,13 +18,10 @@ import { useToggleCheckIn } from './use-toggle-check-in';
 
 const CHECKBOX_SIZE = 52;
 
-function describeHistory({ currentStreak, bestStreak, gridStatuses }: HabitSummary): string {
+function describeGrid({ gridStatuses }: HabitSummary): string {
   const doneCount = gridStatuses.filter(isCheckedInStatus).length;
   const missedCount = gridStatuses.filter((status) => status === 'missed').length;
-  return [
-    `Current streak ${formatCount(currentStreak, 'day')}, best ${formatCount(bestStreak, 'day')}`,
-    `${doneCount} done and ${missedCount} missed in ${GRID_WEEK_COUNT} weeks`,
-  ].join('. ');
+  return `${doneCount} done and ${missedCount} missed in ${GRID_WEEK_COUNT} weeks`;
 }
 
 export function HabitCard({ summary }: { summary: HabitSummary }): ReactNode {
@@ -44,7 +40,7 @@ export function HabitCard({ summary }: { summary: HabitSummary }): ReactNode {
   return (
     <Card>
       <Touchable
-        aria-label={`${habit.name}. ${scheduleText}. ${describeHistory(summary)}`}
+        accessibilityHint={describeGrid(summary)}
         onPress={() => router.push(`/habits/${habit.id}`)}
         style={styles.body}
       >

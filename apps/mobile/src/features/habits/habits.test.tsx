@@ -20,8 +20,14 @@ async function returnAfterDays({ appState, clock }, dayCount) {
   await flushUpdates();
 }
 
-function getTrainCard(text) {
-  return screen.getByRole('button', { name: new RegExp(`^Train\\..*${text}`) });
+function getTrainCard() {
+  return screen.getByRole('button', { name: 'Train' });
+}
+
+function expectStreak(currentStreak, bestStreak = currentStreak) {
+  expect(getTrainCard()).toHaveTextContent(
+    new RegExp(`\\D${currentStreak}daysCurrent streak${bestStreak}daysBest streak`),
+  );
 }
 
 function getCheckbox(name = 'Train') {
@@ -43,10 +49,10 @@ describe('checking in', () => {
       await returnAfterDays(services, dayCount);
       await press('Check in: Train', 'checkbox');
     }
-    expect(getTrainCard('Current streak 3 days')).toBeOnTheScreen();
+    expectStreak(3);
 
     await returnAfterDays(services, 4);
-    expect(getTrainCard('Current streak 0 days, best 3 days')).toBeOnTheScreen();
+    expectStreak(0, 3);
   });
 
   it('opens the paywall for a free user and writes nothing', async () => {
@@ -65,10 +71,10 @@ describe('checking in', () => {
 
   it('repairs the streak for a past day', async () => {
     await renderHabits({ records: { checkIns: LAST_WEEK.slice(0, 2) } });
-    await press(/^Train\./);
+    await press('Train');
     await press('Friday 8 January, Missed', 'checkbox');
     await press('Back');
-    expect(getTrainCard('Current streak 3 days')).toBeOnTheScreen();
+    expectStreak(3);
   });
 
   it('is not possible for a future day', async () => {
@@ -120,7 +126,7 @@ describe('managing habits, which is free', () => {
     await press('Add habit');
     await press('Core', 'radio');
     await press('Save habit');
-    expect(screen.getByRole('button', { name: /^Core\. Tue, Thu\./ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Core' })).toHaveTextContent(/Tue, Thu/);
   });
 
   it('refuses a blank name', async () => {
@@ -141,23 +147,24 @@ describe('managing habits, which is free', () => {
 
   it('keeps the streak when the target days change', async () => {
     await renderApp({ url: '/habits', records: { checkIns: LAST_WEEK } });
-    await press(/^Train\./);
+    await press('Train');
     await press('Edit habit');
     await press('Tuesday', 'checkbox');
     await press('Save habit');
     await press('Back');
-    expect(getTrainCard('Mon, Tue, Wed, Fri. Current streak 3 days')).toBeOnTheScreen();
+    expect(screen.getByText('Mon, Tue, Wed, Fri')).toBeOnTheScreen();
+    expectStreak(3);
   });
 
   it('continues a streak of 3 with 4 after a pause of 7 days', async () => {
     const services = await renderHabits({ records: { checkIns: LAST_WEEK } });
-    await press(/^Train\./);
+    await press('Train');
     await press(/^Pause habit/);
     await returnAfterDays(services, 7);
     await press('Resume habit');
     await press('Back');
     await press('Check in: Train', 'checkbox');
-    expect(getTrainCard('Current streak 4 days')).toBeOnTheScreen();
+    expectStreak(4);
   });
 
   it('reorders', async () => {
@@ -169,7 +176,7 @@ describe('managing habits, which is free', () => {
 
   it('deletes only after a confirmation', async () => {
     const services = await renderApp({ url: '/habits' });
-    await press(/^Train\./);
+    await press('Train');
     await press('Delete habit');
     expect(await listHabitNames(services)).toEqual(['Train']);
 

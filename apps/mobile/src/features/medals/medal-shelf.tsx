@@ -40,7 +40,7 @@ export function MedalShelf(): ReactNode {
   const TrailingIcon = isFree ? Lock : ChevronRight;
   return (
     <Card
-      aria-label={`Achievements, ${countText}`}
+      accessibilityHint="Opens Achievements"
       onPress={() => requireAccess(() => router.push('/achievements'))}
     >
       <Row gap="sm" justify="space-between" isWrapping>

@@ -26,6 +26,7 @@ export function MedalTile({ medal }: { medal: Medal }): ReactNode {
     <Card
       accessible
       role="img"
+      tabIndex={0}
       aria-label={`${title}. ${condition}. ${stateLabel} ${statusText}`}
       style={styles.tile}
     >

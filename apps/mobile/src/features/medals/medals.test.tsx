@@ -134,7 +134,7 @@ describe('Achievements', () => {
 
   it('opens the paywall from Progress for a free user', async () => {
     await renderApp({ url: '/progress' });
-    await press(/^Achievements/);
+    await press(/^Medals/);
     expect(screen).toHavePathname('/paywall');
   });
 

@@ -7,7 +7,7 @@ import { createExpoNotificationService } from './expo-notification-service';
 
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'app.example' } } }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
   startActivityAsync: jest.fn(),
 }));
 // Both systems replace a scheduled request that has the identifier of a new one.

@@ -7,7 +7,7 @@ import { AppRegistry, NativeModules, Platform } from 'react-native';
 import { COLORS_BY_SCHEME } from '../../ui/tokens';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo-localization', () => ({ getLocales: () => [{}], getCalendars: jest.fn() }));
 
@@ -28,8 +28,8 @@ beforeAll(() => {
   jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation((_, getTask) => {
     runHeadlessTask = getTask();
   });
-  require('../../features/widget/register-widget-task').registerWidgetTask();
-  service = require('./android-widget-service').androidWidgetService;
+  jest.requireActual('../../features/widget/register-widget-task').registerWidgetTask();
+  service = jest.requireActual('./android-widget-service').androidWidgetService;
 });
 
 beforeEach(async () => {
