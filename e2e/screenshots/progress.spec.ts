@@ -41,6 +41,7 @@ test('progress', async ({ page }) => {
 test('progress over ten years', async ({ page }) => {
   const workouts = Array.from({ length: 240 }, (_, index) =>
     buildEdgeWorkout(addDays('2027-01-13', -15 * index), {
+      reps: 12,
       sets: 10 + (index % 7),
       addedKg: Math.round(30 - index / 8 + 2 * Math.sin(index / 6)),
     }),

@@ -15,6 +15,7 @@ export function BodyWeightBanner(): ReactNode {
   if (bodyWeightKg !== null) return null;
   return (
     <Banner
+      tone="warning"
       icon={Scale}
       title="What do you weigh?"
       message="Records and strength charts count your body weight plus what you add."

@@ -81,6 +81,7 @@ function RetestBanner({ test }: { test: MaxTest }): ReactNode {
   const openMaxTest = useOpenMaxTest();
   return (
     <Banner
+      tone="warning"
       icon={Gauge}
       title="Time to retest"
       message={`Your last max-hang test (${formatTestConditions(test)}) is at least six weeks old. Test when you are rested to keep your loads right.`}

@@ -68,6 +68,7 @@ export function MissingLoadsSheet({
     >
       {missingConditions && (
         <Banner
+          tone="warning"
           icon={Gauge}
           title="This session works from your maximum"
           message={`You have no test yet for ${formatTestConditions(missingConditions)}. Add one, or set today's loads below.`}

@@ -1,5 +1,5 @@
 import type { AxisScale } from '@hangboard/core';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LineChartPropsType } from 'react-native-gifted-charts';
 
@@ -9,7 +9,7 @@ import { useColors } from '../../ui/theme';
 import { MAX_FONT_SCALES, SCREEN_MARGIN, SPACING } from '../../ui/tokens';
 
 const PLOT_HEIGHT = 130;
-/** The space that the library leaves above the highest rule. */
+/** Room above the highest rule for a point that lies on it. */
 const PLOT_TOP = 10;
 const LABEL_LINE_HEIGHT = 16;
 const VALUE_LABEL_WIDTH = 30;
@@ -53,7 +53,7 @@ function AxisLabel({ text }: { text: string }): ReactNode {
   );
 }
 
-/** Gives a chart its size, axes, touch handling and text alternative. */
+/** Gives a chart in a full-width card its size, axes, touch handling and text alternative. */
 export function ChartFrame({
   summary,
   scale: { min, step, sectionCount },
@@ -62,9 +62,7 @@ export function ChartFrame({
   children,
 }: ChartFrameProps): ReactNode {
   const colors = useColors();
-  const windowWidth = useWindowDimensions().width;
-  const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
-  const plotWidth = (measuredWidth ?? windowWidth - 2 * CARD_INSET) - VALUE_LABEL_WIDTH;
+  const plotWidth = useWindowDimensions().width - 2 * CARD_INSET - VALUE_LABEL_WIDTH;
 
   function reportTouch({ nativeEvent }: GestureResponderEvent): void {
     onTouch(Math.min(1, Math.max(0, nativeEvent.locationX / plotWidth)));
@@ -75,7 +73,6 @@ export function ChartFrame({
       accessible
       role="img"
       aria-label={summary}
-      onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width || null)}
       // The library's own pointer never releases the touch, which would block the page's scrolling.
       onStartShouldSetResponder={() => true}
       onResponderGrant={reportTouch}
@@ -92,7 +89,7 @@ export function ChartFrame({
           // The library's labels grow without limit with the system text size.
           hideYAxisText: true,
           yAxisLabelWidth: 0,
-          yAxisExtraHeight: 0,
+          yAxisExtraHeight: PLOT_TOP,
           yAxisThickness: 0,
           xAxisColor: colors.border,
           xAxisLabelsHeight: 0,

@@ -62,7 +62,7 @@ function StrengthTrend({ series, metric, points }: StrengthTrendData): ReactNode
         ])}
         trailing={
           change !== 0 && (
-            <View style={styles.change}>
+            <View style={[styles.change, change > 0 && styles.gain]}>
               <Text
                 variant="captionStrong"
                 color={change > 0 ? 'success' : 'text'}
@@ -158,4 +158,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surfaceRaised,
   },
+  gain: { backgroundColor: colors.successSurface },
 }));

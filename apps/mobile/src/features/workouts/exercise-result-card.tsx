@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../ui/card';
-import { formatCount } from '../../ui/formatters';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
@@ -15,7 +14,6 @@ import {
   formatExerciseVolume,
   joinDetails,
 } from '../exercises/exercise-labels';
-import { formatLoad } from '../progress/series-labels';
 
 const TILE_WIDTH = 58;
 
@@ -36,26 +34,27 @@ function SetTile({ exercise, set, onPress }: SetTileProps): ReactNode {
   const formatters = useFormatters();
   const { fontScale } = useWindowDimensions();
   const isComplete = set.repsDone >= set.repsPlanned;
-  const timeHeld = exercise.isToFailure ? `${Math.round(set.hangTimeSec)} s` : null;
-  const label = [
-    `${formatSetTitle(exercise, set)}: ${set.repsDone} of ${formatCount(set.repsPlanned, 'rep')}`,
-    timeHeld,
-    formatLoad(exercise, set.addedKg, formatters),
-  ];
+  const handInitial = exercise.handMode === 'alternating' ? `${set.hand[0]?.toUpperCase()} ` : '';
+  const heldText =
+    handInitial +
+    (exercise.isToFailure
+      ? `${Math.round(set.hangTimeSec)} s`
+      : `${set.repsDone}/${set.repsPlanned}`);
+  const loadText =
+    exercise.movement === 'lift'
+      ? formatters.formatWeight(set.addedKg)
+      : formatters.formatAddedWeight(set.addedKg);
   const props = {
-    'aria-label': label.filter(Boolean).join(', '),
+    'aria-label': `${formatSetTitle(exercise, set)}: held ${heldText}, ${loadText}`,
     style: [styles.tile, isComplete && styles.completeTile, { minWidth: TILE_WIDTH * fontScale }],
   };
-  const handInitial = exercise.handMode === 'alternating' ? `${set.hand[0]?.toUpperCase()} ` : '';
   const content = (
     <>
       <Text variant="bodyStrong" color={isComplete ? 'success' : 'text'}>
-        {handInitial + (timeHeld ?? `${set.repsDone}/${set.repsPlanned}`)}
+        {heldText}
       </Text>
       <Text variant="caption" color="textMuted" style={styles.load}>
-        {exercise.movement === 'lift'
-          ? formatters.formatWeight(set.addedKg)
-          : formatters.formatAddedWeight(set.addedKg)}
+        {loadText}
       </Text>
     </>
   );
