@@ -28,6 +28,24 @@ async function tapPhoto(page, x, y) {
   await page.mouse.click(...(await findPhotoPoint(page, x, y)));
 }
 
+/** Spreads two fingers around the fractions `x` and `y` of the photo. */
+async function pinchPhoto(page, x, y) {
+  const [centerX, centerY] = await findPhotoPoint(page, x, y);
+  const devTools = await page.context().newCDPSession(page);
+  for (const [stepIndex, offsetPx] of [12, 18, 24, 30, 36, 42, 48].entries()) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: stepIndex === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-1, 1].map((direction, id) => ({
+        id,
+        x: centerX + direction * offsetPx,
+        y: centerY,
+      })),
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(page.getByRole('button', { name: 'Zoom out' })).toBeVisible();
+}
+
 /** Expects the centre of `marker` within 2 px of the fractions `x` and `y` of the photo. */
 async function expectMarkerAt(page, marker, x, y) {
   async function measureDistancePx() {
@@ -79,8 +97,7 @@ test('a climber builds a board from a JPEG file and runs a session on it', async
 
 test('a marker lands and moves under the finger while the photo is zoomed', async ({ page }) => {
   await importPhoto(page, 1_600);
-  await pressButton(page, 'Zoom in');
-  await page.clock.runFor(1_000);
+  await pinchPhoto(page, 0.15, 0.5);
   const marker = page.getByRole('button', { name: 'Grip 1, Edge' });
 
   await tapPhoto(page, 0.1, 0.5);

@@ -46,6 +46,17 @@ test('details', async ({ page }) => {
   await captureScreen(page, 'boards-measurement-error');
 });
 
+test('grip list', async ({ page }) => {
+  await openApp(page, { path: '/plans' });
+  await pressButton(page, 'Create');
+  await page.getByRole('button', { name: 'Add exercise' }).first().click();
+  await pressButton(page, /^Grip 2, left/);
+  await captureScreen(page, 'boards-grip-picker');
+
+  await pressButton(page, 'Choose from a list');
+  await captureScreen(page, 'boards-grip-list');
+});
+
 test('missing board', async ({ page }) => {
   await openApp(page, { path: `/boards/${createTestId()}` });
   await expect(page.getByText('Board not found')).toBeVisible();

@@ -1,8 +1,9 @@
 import { buildCustomBoard, buildPlanOnBoard } from '@hangboard/boards/testing';
 import { findBuiltInBoard, INITIAL_BOARD_ID } from '@hangboard/boards';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { press, renderApp, restartApp, typeText } from '../../../test/render-app';
+import { flushUpdates, press, renderApp, restartApp, typeText } from '../../../test/render-app';
 import { findBoard, readDefaultBoard } from './board-queries';
 
 const BUILT_IN_URL = `/boards/${INITIAL_BOARD_ID}`;
@@ -81,6 +82,21 @@ describe('details of a built-in board', () => {
       'grip-outline-10-left',
       'grip-outline-10-right',
     ]);
+  });
+
+  it('selects the nearest grip for a tap that misses it', async () => {
+    await renderApp({ url: BUILT_IN_URL });
+    // The image is then 170 points high, and grip 10 ends at about 150.
+    fireEvent(screen.getByTestId('zoom-viewport'), 'layout', {
+      nativeEvent: { layout: { width: 616 } },
+    });
+    await flushUpdates();
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('board-tap'), [{ x: 118, y: 162 }]),
+    );
+
+    expect(screen.getByText('10 · 20 mm edge')).toBeOnTheScreen();
   });
 
   it('applies a measured depth with a decimal comma to both grips of the pair', async () => {

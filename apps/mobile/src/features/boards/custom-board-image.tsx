@@ -52,5 +52,5 @@ export function CustomBoardImage({ board, highlight }: CustomBoardImageProps): R
 
 const styles = StyleSheet.create({
   dimmed: { opacity: 0.4 },
-  selected: { zIndex: 1 },
+  selected: { zIndex: 1, transform: [{ scale: 1.15 }] },
 });

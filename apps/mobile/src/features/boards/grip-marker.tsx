@@ -60,6 +60,12 @@ const styles = StyleSheet.create({
     borderColor: RING_COLOR,
     boxShadow: '0 1px 3px #00000073',
   },
-  highlight: { position: 'absolute', inset: -7, borderRadius: RADII.pill, borderWidth: 3.5 },
+  highlight: {
+    position: 'absolute',
+    inset: -7,
+    borderRadius: RADII.pill,
+    borderWidth: 3.5,
+    boxShadow: `0 0 0 1.5px ${NUMBER_COLOR}99`,
+  },
   number: { fontFamily: FONTS.condensed, color: NUMBER_COLOR, userSelect: 'none' },
 });

@@ -44,7 +44,7 @@ export function useZoom(viewport: Size, content: Size): Zoom {
   }
 
   const pinch = Gesture.Pinch()
-    .withTestId('zoom-pinch')
+
     .onChange(({ scaleChange, focalX, focalY }) => {
       const previous = transform.get();
       const scale = Math.min(MAX_SCALE, Math.max(1, previous.scale * scaleChange));
