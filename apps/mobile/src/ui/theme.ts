@@ -3,12 +3,15 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { type Colors, COLORS_BY_SCHEME, type ColorScheme } from './tokens';
 
-/** Overrides the system's colour scheme for a subtree. Null follows the system. */
-export const ColorSchemeContext = createContext<ColorScheme | null>(null);
+export const ColorSchemeContext = createContext<ColorScheme>('dark');
+
+/** Each call subscribes to the system, so only providers of `ColorSchemeContext` use it. */
+export function useSystemColorScheme(): ColorScheme {
+  return useColorScheme() === 'light' ? 'light' : 'dark';
+}
 
 export function useActiveColorScheme(): ColorScheme {
-  const systemScheme = useColorScheme();
-  return use(ColorSchemeContext) ?? (systemScheme === 'light' ? 'light' : 'dark');
+  return use(ColorSchemeContext);
 }
 
 export function useColors(): Colors {

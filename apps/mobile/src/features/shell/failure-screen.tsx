@@ -7,7 +7,7 @@ import { NewerDatabaseError } from '../../database/migrate-database';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
-import { createThemedStyles } from '../../ui/theme';
+import { ColorSchemeContext, createThemedStyles, useSystemColorScheme } from '../../ui/theme';
 import { SCREEN_MARGIN } from '../../ui/tokens';
 
 interface FailureScreenProps {
@@ -15,12 +15,9 @@ interface FailureScreenProps {
   onRestart: () => void;
 }
 
-/** Shown when the app cannot start or a screen throws. It depends on no provider. */
-export function FailureScreen({ error, onRestart }: FailureScreenProps): ReactNode {
+function FailureMessage({ error, onRestart }: FailureScreenProps): ReactNode {
   const styles = useStyles();
   const needsUpdate = error instanceof NewerDatabaseError;
-
-  useEffect(() => hideSplashScreen(), []);
 
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
@@ -39,6 +36,19 @@ export function FailureScreen({ error, onRestart }: FailureScreenProps): ReactNo
         </Text>
       </EmptyState>
     </ScrollView>
+  );
+}
+
+/** Shown when the app cannot start or a screen throws. It depends on no provider. */
+export function FailureScreen(props: FailureScreenProps): ReactNode {
+  const colorScheme = useSystemColorScheme();
+
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      <FailureMessage {...props} />
+    </ColorSchemeContext>
   );
 }
 
