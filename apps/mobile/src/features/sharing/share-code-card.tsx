@@ -4,7 +4,8 @@ import Link from 'lucide-react-native/icons/link';
 import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { SvgXml } from 'react-native-svg';
+import { renderSVG } from 'uqr';
 
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
@@ -21,6 +22,7 @@ const QR_COLORS = COLORS_BY_SCHEME.light;
 export function ShareCodeCard({ share }: { share: Share }): ReactNode {
   const { clipboard } = useServices();
   const showToast = useShowToast();
+  const qrCodeSvg = renderSVG(share.url, { ecc: 'M', border: 0, blackColor: QR_COLORS.text });
 
   async function copyText(text: string, message: string): Promise<void> {
     await clipboard.writeText(text);
@@ -33,12 +35,7 @@ export function ShareCodeCard({ share }: { share: Share }): ReactNode {
         {share.planName}
       </Text>
       <View accessible role="img" aria-label="QR code of the link" style={styles.qrFrame}>
-        <QRCode
-          value={share.url}
-          size={QR_CODE_SIZE}
-          color={QR_COLORS.text}
-          backgroundColor={QR_COLORS.surface}
-        />
+        <SvgXml xml={qrCodeSvg} width={QR_CODE_SIZE} height={QR_CODE_SIZE} />
       </View>
       <Column>
         <Text variant="numeralLarge" align="center" selectable testID="share-code">
