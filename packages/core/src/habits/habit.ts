@@ -12,7 +12,7 @@ import {
 } from '../common';
 
 /** Applies from `startDate` until the next schedule starts. Empty `targetDays` is a pause. */
-export const habitScheduleSchema = z.object({
+const habitScheduleSchema = z.object({
   startDate: localDateSchema,
   targetDays: weekdaysSchema,
 });

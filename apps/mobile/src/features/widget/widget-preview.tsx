@@ -53,6 +53,7 @@ export function WidgetPreview({ state }: { state: WidgetState }): ReactNode {
     <View
       accessible
       role="img"
+      tabIndex={0}
       aria-label={`Widget preview. ${state.headline}. ${state.button.label}`}
       style={styles.widget}
     >
