@@ -42,7 +42,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop: () => Promise<void>;
 }

@@ -12,7 +12,7 @@ import { connectDatabase, type Database } from '../src/database/database';
 import type { Clock, Dependencies } from '../src/dependencies';
 import type { Environment } from '../src/environment';
 
-export interface TestClock extends Clock {
+interface TestClock extends Clock {
   advance(durationMs: number): void;
 }
 
@@ -21,13 +21,13 @@ export interface TestClient {
   request(options: InjectOptions): Promise<LightMyRequestResponse>;
 }
 
-export interface TestUser extends TestClient {
+interface TestUser extends TestClient {
   accountId: string;
   email: string;
   token: string;
 }
 
-export interface TestServer {
+interface TestServer {
   app: FastifyInstance;
   database: Database;
   clock: TestClock;

@@ -26,7 +26,7 @@ const REJECTION: UploadResult = {
   error: { code: 'invalidRecord', message: 'The record is in rejectedIds' },
 };
 
-export interface FakeApiService extends ApiService {
+interface FakeApiService extends ApiService {
   /** Assign another phone's `server` to connect both phones to it. */
   server: FakeApiServer;
 }

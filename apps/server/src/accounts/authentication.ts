@@ -19,7 +19,7 @@ export const BEARER_SECURITY = [{ bearer: [] }];
 type AuthenticationHook = (request: FastifyRequest) => Promise<void>;
 
 /** Hooks for `onRequest`, so that a request is refused before its body is read. */
-export interface Authentication {
+interface Authentication {
   requireAccount: AuthenticationHook;
   /** Accepts a request without a token. An invalid token still gives a 401. */
   allowAnonymous: AuthenticationHook;

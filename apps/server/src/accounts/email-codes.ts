@@ -23,7 +23,7 @@ const ADDRESS_BURST_LIMIT = { name: 'codes per address', maxCount: 5, windowSec:
 const ADDRESS_DAILY_LIMIT = { name: 'daily codes per address', maxCount: 20, windowSec: 86_400 };
 
 /** Proves that a client can read the mail of an address. It never looks at the accounts. */
-export interface EmailCodes {
+interface EmailCodes {
   /** Mails a code, and returns the challenge that redeems it. */
   sendCode(request: FastifyRequest, email: string): Promise<string>;
   /** Returns the address that the code was sent to. Throws a 400 `ApiError` for any other code. */

@@ -14,14 +14,14 @@ import type { Database } from '../database/database';
 import { ApiError } from './api-error';
 import { rateLimits } from './rate-limit-tables';
 
-export interface RateLimit {
+interface RateLimit {
   /** A unique plural noun phrase for the error message, such as "codes per address". */
   name: string;
   maxCount: number;
   windowSec: number;
 }
 
-export interface RateLimiter {
+interface RateLimiter {
   /** Counts one use by `key`. Throws a 429 `ApiError` above the limit. */
   consume(key: string): Promise<void>;
 }

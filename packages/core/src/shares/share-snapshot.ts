@@ -37,7 +37,7 @@ export function parseShareSnapshot(value: unknown): ShareSnapshotResult {
   return { status: newerFormatSchema.safeParse(value).success ? 'needsAppUpdate' : 'invalid' };
 }
 
-export interface ImportedShare {
+interface ImportedShare {
   plan: PlanDraft;
   /** Its `photoFileName` is new: the caller stores the share's photo under that name. */
   customBoard: RecordInput<CustomBoard> | null;

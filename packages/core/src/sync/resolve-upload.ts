@@ -28,7 +28,7 @@ export interface ValidUpload {
   deviceId?: string;
 }
 
-export interface UploadResolution {
+interface UploadResolution {
   /** The same object as `current` when the upload changes nothing. */
   state: RecordState;
   /** True when `state` holds the uploaded record. */

@@ -20,15 +20,15 @@ const rawRecordSchema = z.unknown().meta({ description: 'A whole record, as it i
 
 const collectionSchema = z.string().max(60);
 export const versionSchema = z.string().max(100);
-export const cursorSchema = z.string().regex(/^\d{1,15}$/, 'expected a cursor of an earlier page');
+const cursorSchema = z.string().regex(/^\d{1,15}$/, 'expected a cursor of an earlier page');
 
 /**
  * Names the account's latest commit. A client sends the last one that it received; if the server
  * no longer has that commit (it was restored from a backup), it replies 409 `unknownCheckpoint`.
  */
-export const checkpointSchema = idSchema;
+const checkpointSchema = idSchema;
 
-export const remoteRecordSchema = z.object({
+const remoteRecordSchema = z.object({
   /** Any string, because a newer app version may define further collections. */
   collection: collectionSchema,
   id: z.string(),
@@ -55,7 +55,7 @@ export const pullPageSchema = z.object({
 });
 export type PullPage = z.infer<typeof pullPageSchema>;
 
-export const uploadSchema = z.object({
+const uploadSchema = z.object({
   collection: collectionSchema,
   record: rawRecordSchema,
   /**

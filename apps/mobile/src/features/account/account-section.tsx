@@ -67,7 +67,7 @@ export function AccountSection(): ReactNode {
           isDestructive
           trailing={isDeleting ? <ActivityIndicator aria-hidden color={colors.error} /> : null}
           disabled={isDeleting}
-          onPress={confirmDeletion}
+          onPress={() => void confirmDeletion()}
         />
       </RowGroup>
       <SyncProblems />

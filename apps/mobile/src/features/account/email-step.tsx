@@ -57,7 +57,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactNode {
         <Button
           label="Email me a code"
           isLoading={codeRequest.isPending || formState.isSubmitting}
-          onPress={() => submit()}
+          onPress={() => void submit()}
         />
       }
     >
@@ -110,7 +110,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactNode {
             size="small"
             role="link"
             label="Privacy notice"
-            onPress={() => links.openUrl(`${serverUrl}/privacy`)}
+            onPress={() => void links.openUrl(`${serverUrl}/privacy`)}
           />
         </Column>
       </Column>

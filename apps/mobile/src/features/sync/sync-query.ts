@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
+import { useDatabaseMutation } from '../../database/database-hooks';
 import { OfflineError } from '../../services/http/http-client';
 import { useServices } from '../../services/services-context';
 import { useAccount } from '../account/use-account';
@@ -58,8 +59,8 @@ export function useAutomaticSync(): void {
 
 export type SyncActivity = 'syncing' | 'offline' | 'failed' | 'idle';
 
-export function useSyncControls(): { activity: SyncActivity; syncNow: () => Promise<void> } {
-  const { database } = useServices();
+export function useSyncControls(): { activity: SyncActivity; syncNow: () => void } {
+  const { mutate: queueRejected } = useDatabaseMutation(clearRejections);
   const { data: outcome, isFetching, isPaused, refetch } = useQuery(useSyncQueryOptions());
 
   function getActivity(): SyncActivity {
@@ -70,9 +71,7 @@ export function useSyncControls(): { activity: SyncActivity; syncNow: () => Prom
 
   return {
     activity: getActivity(),
-    async syncNow() {
-      await database.write(clearRejections);
-      await refetch({ cancelRefetch: false });
-    },
+    syncNow: () =>
+      queueRejected(undefined, { onSuccess: () => void refetch({ cancelRefetch: false }) }),
   };
 }

@@ -36,7 +36,7 @@ interface RequestOptions {
   token?: string | null;
 }
 
-export interface HttpRequest<Body> extends RequestOptions {
+interface HttpRequest<Body> extends RequestOptions {
   /** Validates the response body, which is undefined for status 204. */
   responseSchema: z.ZodType<Body>;
 }
