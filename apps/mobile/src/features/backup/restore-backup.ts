@@ -1,14 +1,16 @@
 import {
   type Backup,
   calculateNextUpdatedAt,
+  COLLECTION_NAMES,
   type CollectionName,
   planRestore,
   type RestoreStep,
   selectWrites,
+  type SyncedRecord,
 } from '@hangboard/core';
 
 import type { DatabaseReader, Transaction } from '../../database/database';
-import { enqueueRecord, listRecords, putRecord } from '../../database/record-store';
+import { enqueueRecords, listRecords, putRecords } from '../../database/record-store';
 import { records } from '../../database/record-tables';
 import { restorePreferences } from './backup-preferences';
 import type { BackupServices } from './create-backup';
@@ -20,7 +22,7 @@ interface RestoreOptions {
   onProgress?: (fraction: number) => void;
 }
 
-const PROGRESS_INTERVAL_RECORDS = 100;
+const BATCH_SIZE = 100;
 
 export async function previewRestore(
   { orm }: DatabaseReader,
@@ -56,10 +58,7 @@ export async function restoreBackup(
       // A sync may have changed the records since the user saw the preview.
       const steps = await previewRestore(transaction, backup);
       const writes = selectWrites(backup.records, steps, shouldRecover);
-      for (const [index, step] of writes.entries()) {
-        if (index % PROGRESS_INTERVAL_RECORDS === 0) onProgress?.(index / writes.length);
-        await writeStep(transaction, step);
-      }
+      await writeSteps(transaction, writes, onProgress);
       await restorePreferences(transaction, backup.preferences);
       await addMissingPhotos(transaction);
       return writes;
@@ -70,18 +69,36 @@ export async function restoreBackup(
   }
 }
 
+async function writeSteps(
+  transaction: Transaction,
+  steps: RestoreStep[],
+  onProgress: RestoreOptions['onProgress'],
+): Promise<void> {
+  let writtenCount = 0;
+  for (const collection of COLLECTION_NAMES) {
+    const restoredRecords = steps
+      .filter((step) => step.collection === collection)
+      .map((step) => createRestoredRecord(step, transaction.nowMs));
+
+    for (let startIndex = 0; startIndex < restoredRecords.length; startIndex += BATCH_SIZE) {
+      const batch = restoredRecords.slice(startIndex, startIndex + BATCH_SIZE);
+      const ids = batch.map(({ id }) => id);
+      await putRecords(transaction, collection, batch);
+      await enqueueRecords(transaction, collection, ids);
+      writtenCount += batch.length;
+      onProgress?.(writtenCount / steps.length);
+    }
+  }
+}
+
 /**
  * A record keeps its `updatedAt`, so that a newer edit on another phone wins at the next sync.
  * Recovery is a new edit, which must win against the tombstone.
  */
-async function writeStep(
-  transaction: Transaction,
-  { collection, record, action, storedUpdatedAt }: RestoreStep,
-): Promise<void> {
-  const updatedAt =
-    action === 'recover'
-      ? calculateNextUpdatedAt(transaction.nowMs, storedUpdatedAt)
-      : record.updatedAt;
-  await putRecord(transaction, collection, { ...record, updatedAt });
-  await enqueueRecord(transaction, collection, record.id);
+function createRestoredRecord(
+  { record, action, storedUpdatedAt }: RestoreStep,
+  nowMs: number,
+): SyncedRecord {
+  if (action !== 'recover') return record;
+  return { ...record, updatedAt: calculateNextUpdatedAt(nowMs, storedUpdatedAt) };
 }
