@@ -35,7 +35,7 @@ async function renderHome(installService, tier?) {
 }
 
 async function restartOffline(services, elapsedMs) {
-  await act(() => services.network.setOnline(false));
+  await act(async () => services.network.setOnline(false));
   await advanceTime(CACHE_WRITE_DELAY_MS);
   services.clock.shiftWallClock(elapsedMs);
   await restartApp(services);
@@ -59,7 +59,7 @@ describe.each([
     await press('Start session');
     await press('Close');
 
-    await act(() => router.navigate(`/plans/${PLAN.id}`));
+    await act(async () => router.navigate(`/plans/${PLAN.id}`));
     await press(/^Edit/);
     await typeText('Plan name', 'Spring strength');
     await press('Save plan');
@@ -111,7 +111,7 @@ describe('the cached entitlement', () => {
     await restartOffline(services, 100 * HOUR_MS);
     await press('Start session');
 
-    await act(() => services.network.setOnline(true));
+    await act(async () => services.network.setOnline(true));
     await advanceTime(10);
 
     expect(screen).toHavePathname('/workout');
@@ -150,7 +150,7 @@ describe('the gate', () => {
     await press(/^Subscribe for/);
     await screen.findByText('Payment received');
 
-    await act(() => network.setOnline(true));
+    await act(async () => network.setOnline(true));
     await advanceTime(10);
 
     expect(store.finishedTokens).toContain('token-yearly');
@@ -163,7 +163,7 @@ describe('the gate', () => {
     await press('Start session');
     await press(/^Subscribe for/);
 
-    await act(() => store.deliverPurchase(buildPurchase('yearly')));
+    await act(async () => store.deliverPurchase(buildPurchase('yearly')));
     await advanceTime(10);
 
     expect(screen).toHavePathname('/workout');
