@@ -106,7 +106,7 @@ export function WeekEditor({
           message={`There are no exercises in ${formatWeekList(unfilledWeeks)} yet.`}
         >
           <Button
-            variant="link"
+            variant="surface"
             size="small"
             label={`Repeat week ${week} there`}
             onPress={() => copyTo(week, unfilledWeeks)}

@@ -35,7 +35,7 @@ function formatVolume({ volumeSec, sessionCount, isDeload }: WeekVolume): string
 
 function formatWideLabel({ week, sessionCount, isDeload }: WeekVolume): string {
   if (sessionCount === 0) return 'Rest';
-  return isDeload ? 'Deload' : `W${week}`;
+  return isDeload ? 'Deload' : `Week ${week}`;
 }
 
 /** The working time under tension of each week. It is also the control that selects a week. */
