@@ -11,7 +11,7 @@ import { ChartFrame } from './chart-frame';
 import { ChartPlaceholder, ChartReadout, ChartTitle } from './chart-parts';
 import { useDateLabels } from './use-date-labels';
 
-const BAR_WIDTH_FRACTION = 0.68;
+const GAP_FRACTION = 0.3;
 const UNSELECTED_ALPHA = '66';
 
 function HangTimeChart({ periods }: { periods: readonly WeeklyHangTime[] }): ReactNode {
@@ -52,8 +52,9 @@ function HangTimeChart({ periods }: { periods: readonly WeeklyHangTime[] }): Rea
         onTouch={selectPeriod}
       >
         {(axisProps) => {
-          const slotWidth = axisProps.width / periods.length;
-          const spacing = slotWidth * (1 - BAR_WIDTH_FRACTION);
+          // The last bar has no gap after it.
+          const slotWidth = axisProps.width / (periods.length - GAP_FRACTION);
+          const spacing = slotWidth * GAP_FRACTION;
           return (
             <BarChart
               {...axisProps}
@@ -63,7 +64,7 @@ function HangTimeChart({ periods }: { periods: readonly WeeklyHangTime[] }): Rea
               }))}
               barWidth={slotWidth - spacing}
               spacing={spacing}
-              initialSpacing={spacing / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderTopLeftRadius={4}
               barBorderTopRightRadius={4}
