@@ -28,6 +28,7 @@ export function createWorkoutDraft(session: RunnerSession, state: RunnerState): 
     startedAt: session.startedAt,
     date: session.date,
     isDeload: session.isDeload,
+    isMaxTest: session.isMaxTest,
     durationSec: Math.round(state.activeMs / 1000),
     repsDone,
     repsPlanned,

@@ -51,10 +51,10 @@ export async function saveEditsToCheckpoint(
 /** Replaces the checkpoint with the log and any test results. Repeating it changes nothing. */
 export async function saveFinishedWorkout(
   transaction: Transaction,
-  { workout, isMaxTest }: { workout: WorkoutDraft; isMaxTest: boolean },
+  workout: WorkoutDraft,
 ): Promise<void> {
   const { bodyWeightKg } = await saveWorkout(transaction, workout);
-  for (const result of isMaxTest ? listMaxTestResults(workout) : []) {
+  for (const result of workout.isMaxTest ? listMaxTestResults(workout) : []) {
     if (bodyWeightKg === null) throw new Error('A max test requires bodyWeightKg, received null');
     const id = createDeterministicId('maxTest', workout.id, result.hand);
     await saveMaxTest(transaction, { ...result, id, bodyWeightKg });

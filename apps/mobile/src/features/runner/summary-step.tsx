@@ -43,16 +43,13 @@ export function SummaryStep({ editedWorkout }: { editedWorkout: WorkoutDraft | n
   }
 
   function saveWorkout(): void {
-    saveMutation.mutate(
-      { workout, isMaxTest: session.isMaxTest },
-      {
-        onSuccess() {
-          haptics.trigger('success');
-          showToast({ message: 'Workout saved' });
-          closeWorkout();
-        },
+    saveMutation.mutate(workout, {
+      onSuccess() {
+        haptics.trigger('success');
+        showToast({ message: 'Workout saved' });
+        closeWorkout();
       },
-    );
+    });
   }
 
   function discardWorkout(): void {
@@ -85,7 +82,7 @@ export function SummaryStep({ editedWorkout }: { editedWorkout: WorkoutDraft | n
       onDiscard={discardWorkout}
       isSaving={saveMutation.isPending}
     >
-      {session.isMaxTest && <MaxTestResults workout={workout} />}
+      {workout.isMaxTest && <MaxTestResults workout={workout} />}
     </WorkoutSummary>
   );
 }
