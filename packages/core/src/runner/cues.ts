@@ -20,7 +20,7 @@ export interface Cue {
 }
 
 /** A rest at least this long announces changes and warns before its end. */
-export const LONG_REST_MS = 20_000;
+const LONG_REST_MS = 20_000;
 export const REST_WARNING_SEC = 10;
 
 const COUNT_SEC = 3;

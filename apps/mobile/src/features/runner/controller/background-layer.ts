@@ -13,7 +13,7 @@ export type BackgroundServices = Pick<
   'appState' | 'backgroundAudio' | 'clock' | 'restAlert'
 >;
 
-export interface BackgroundLayer {
+interface BackgroundLayer {
   /** True once the OS has stopped audio that was playing, as it does for a call. */
   isAudioInterrupted: () => boolean;
   /** Makes the audio and the rest alert match `state`. */

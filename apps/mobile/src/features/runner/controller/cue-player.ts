@@ -11,7 +11,7 @@ export interface CueOutputSettings {
   volume: number;
 }
 
-export interface CuePlayer {
+interface CuePlayer {
   prepare: () => void;
   play: (cue: Cue, settings: CueOutputSettings) => void;
   stop: () => void;

@@ -1,6 +1,6 @@
 import type { Clock } from '../../../services/clock';
 
-export interface Stopwatch {
+interface Stopwatch {
   /** Returns the time since the previous call, or since the stopwatch was created. */
   takeLapMs: () => number;
   setForeground: (isForeground: boolean) => void;
