@@ -23,8 +23,8 @@ const WEIGH_IN_INTERVAL_DAYS = 7;
 const TEST_INTERVAL_DAYS = 25;
 const CURRENT_MAX_LOAD_KG = 100;
 
-export type SampleSize = keyof typeof MIN_WORKOUT_COUNTS;
-export type SampleRecords = { [Name in CollectionName]: CollectionRecord<Name>[] };
+type SampleSize = keyof typeof MIN_WORKOUT_COUNTS;
+type SampleRecords = { [Name in CollectionName]: CollectionRecord<Name>[] };
 
 function buildBodyWeight(date: string, today: string): BodyWeight {
   return {

@@ -9,7 +9,7 @@ const GRIP_NUMBERS = { jug: 1, edge15Mm: 4, edge30Mm: 5, edge45Mm: 6, edge20Mm: 
 
 type ExerciseTemplate = Partial<Exercise> & { gripNumber: number };
 
-export interface SessionTemplate {
+interface SessionTemplate {
   title: string;
   /** They add up to 20 logged sets, at today's loads. */
   exercises: ExerciseTemplate[];

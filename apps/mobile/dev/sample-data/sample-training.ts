@@ -45,7 +45,7 @@ const NOTES = ['Cold garage, great friction.', 'Left ring finger felt tired.', '
 
 export const TRAINING_WEEKDAYS = PLAN_WEEK.map(({ weekday }) => weekday);
 
-export interface TrainingRecords {
+interface TrainingRecords {
   plans: Plan[];
   planSchedules: PlanSchedule[];
   activePlan: CollectionRecord<'activePlan'>[];

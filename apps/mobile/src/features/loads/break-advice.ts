@@ -13,7 +13,7 @@ import { listLatestWorkoutRows } from '../workouts/history-queries';
 import { type ExerciseLoad, getInitialAddedKg, readExerciseLoads } from './exercise-loads';
 import type { TargetedSuggestion } from './use-apply-loads';
 
-export interface BreakReduction extends TargetedSuggestion {
+interface BreakReduction extends TargetedSuggestion {
   load: ExerciseLoad;
 }
 

@@ -4,7 +4,7 @@ import type { DatabaseReader, Transaction } from '../../database/database';
 import { findRecord, saveRecord } from '../../database/record-store';
 import { listLoggedSessions } from '../workouts/workout-repository';
 
-export interface PlannedLoadChange {
+interface PlannedLoadChange {
   exerciseIds: readonly string[];
   load: PlannedLoad;
 }

@@ -17,7 +17,7 @@ import { workouts, workoutSets } from '../../database/workout-tables';
 import { checkInTrainHabit, removeCheckIn } from '../habits/habit-repository';
 import { findBodyWeightKg } from '../loads/body-weight-repository';
 
-export interface LoggedWorkoutSession {
+interface LoggedWorkoutSession {
   workoutId: string;
   sessionId: string;
   date: string;
