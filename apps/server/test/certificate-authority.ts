@@ -11,7 +11,7 @@ const ASN1_NULL = new Uint8Array([5, 0]);
 const INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 const LEAF_OID = '1.2.840.113635.100.6.11.1';
 
-export interface CertificateAuthority {
+interface CertificateAuthority {
   rootCertificate: Buffer;
   /** Returns `payload` as a JWS with the certificate chain, as the App Store signs it. */
   sign(payload: object): Promise<string>;

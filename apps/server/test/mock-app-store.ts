@@ -21,13 +21,13 @@ const APP_APPLE_ID = 1234;
 type ApiResponse = Awaited<ReturnType<AppStoreServerAPIClient['makeFetchRequest']>>;
 
 /** The store's current record of a purchase. A test changes it to simulate an event. */
-export interface AppStorePurchase {
+interface AppStorePurchase {
   transaction: JWSTransactionDecodedPayload;
   renewal: JWSRenewalInfoDecodedPayload;
   status: Status;
 }
 
-export interface MockAppStore {
+interface MockAppStore {
   verifier: StoreVerifier;
   isAvailable: boolean;
   addPurchase(tier: PaidTier, overrides?: JWSTransactionDecodedPayload): AppStorePurchase;

@@ -24,7 +24,7 @@ interface PushOptions {
   signingKey?: KeyObject;
 }
 
-export interface MockGooglePlay {
+interface MockGooglePlay {
   verifier: StoreVerifier;
   /** When set, the purchase routes reply with it. */
   failure?: { status: number; body: object };

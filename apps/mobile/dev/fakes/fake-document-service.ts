@@ -3,7 +3,7 @@ import type {
   OutgoingDocument,
 } from '../../src/services/document/document-service';
 
-export interface FakeDocumentService extends DocumentService {
+interface FakeDocumentService extends DocumentService {
   savedDocuments: OutgoingDocument[];
   /** The content of the file that the user picks; null cancels the picker. */
   pickedBytes: Uint8Array | null;

@@ -25,7 +25,7 @@ import {
   type VerifiedPurchase,
 } from './store-verifier';
 
-export interface AppStoreOptions {
+interface AppStoreOptions {
   /** DER-encoded. */
   rootCertificates: Buffer[];
   appAppleId: number;

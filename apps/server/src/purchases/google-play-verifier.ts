@@ -12,7 +12,7 @@ import {
 
 type PurchasesApi = androidpublisher_v3.Resource$Purchases;
 
-export interface GooglePlayOptions {
+interface GooglePlayOptions {
   purchasesApi: PurchasesApi;
   pushAuthentication: PushAuthentication;
 }

@@ -2,7 +2,7 @@ import type { SyncedRecord } from '../common';
 import { COLLECTION_NAMES, type CollectionName } from '../records';
 import type { RecordsByCollection } from './backup';
 
-export interface StoredVersion extends SyncedRecord {
+interface StoredVersion extends SyncedRecord {
   collection: CollectionName;
 }
 

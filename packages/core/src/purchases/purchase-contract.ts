@@ -6,7 +6,7 @@ import { storeNameSchema } from './products';
 const MAX_PROOF_COUNT = 10;
 const TOKEN_MAX_LENGTH = 16_000;
 
-export const purchaseProofSchema = z.object({
+const purchaseProofSchema = z.object({
   store: storeNameSchema,
   /** Selects the store API to call. The tier always comes from the store's response. */
   productId: z.string().min(1).max(200),
@@ -24,7 +24,7 @@ export const entitlementRequestSchema = z.object({
 });
 
 /** Only a `recorded` transaction may be finished in the store. `message` is for the user. */
-export const proofResultSchema = z.discriminatedUnion('status', [
+const proofResultSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('recorded') }),
   z.object({ status: z.literal('pending') }),
   z.object({ status: z.literal('refused'), message: z.string() }),

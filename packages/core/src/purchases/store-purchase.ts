@@ -2,8 +2,7 @@ import { type EntitlementStatus, NO_ENTITLEMENT } from './entitlement';
 import type { PaidTier, StoreName } from './products';
 
 /** `inactive` covers expiry, account hold, pause, refund and replacement by another plan. */
-export const PURCHASE_STATES = ['active', 'gracePeriod', 'pending', 'inactive'] as const;
-export type PurchaseState = (typeof PURCHASE_STATES)[number];
+export type PurchaseState = 'active' | 'gracePeriod' | 'pending' | 'inactive';
 
 /** A purchase as its store last reported it. */
 export interface StorePurchase {

@@ -7,7 +7,7 @@ import { useServices } from '../../services/services-context';
 import { useShowToast } from '../../ui/toasts';
 import { useStoreEntitlement } from './entitlement-query';
 
-export interface PurchaseNotice {
+interface PurchaseNotice {
   tone: 'info' | 'error';
   title: string;
   message: string;

@@ -4,7 +4,7 @@ export interface OutgoingDocument {
   bytes: Uint8Array;
 }
 
-export interface PickedDocument {
+interface PickedDocument {
   byteCount: number;
   readBytes: () => Promise<Uint8Array>;
 }
