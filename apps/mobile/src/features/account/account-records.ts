@@ -3,10 +3,11 @@ import { eq, sql } from 'drizzle-orm';
 
 import { checkInMonths } from '../../database/check-in-tables';
 import type { Transaction } from '../../database/database';
-import { readLocalValue } from '../../database/local-values';
+import { clearLocalValue, readLocalValue } from '../../database/local-values';
 import { listRecordsWithTombstones, putRecord } from '../../database/record-store';
 import { archivedRecords, outbox, records } from '../../database/record-tables';
 import { workouts, workoutSets } from '../../database/workout-tables';
+import { BOARD_DRAFTS } from '../boards/editor/board-draft';
 import { deleteDraft, DRAFT_INDEX } from '../plan-editor/draft-store';
 
 /** Removes every record from this phone, without tombstones. */
@@ -17,12 +18,13 @@ async function clearRecords(transaction: Transaction): Promise<void> {
   for (const topic of [...COLLECTION_NAMES, 'outbox']) transaction.markChanged(topic);
 }
 
-/** Also erases the plan drafts. Returns the names of the photo files, for the caller to delete. */
+/** Also erases the drafts. Returns the names of the photo files, for the caller to delete. */
 export async function eraseRecords(transaction: Transaction): Promise<string[]> {
   const boards = await listRecordsWithTombstones(transaction, 'boards');
   for (const { planId } of (await readLocalValue(transaction, DRAFT_INDEX)) ?? []) {
     await deleteDraft(transaction, planId);
   }
+  await clearLocalValue(transaction, BOARD_DRAFTS);
   await clearRecords(transaction);
   return boards.map(({ photoFileName }) => photoFileName);
 }
