@@ -12,10 +12,6 @@ export const INITIAL_BOARD_ID = createDeterministicId('board', 'beastmaker-1000'
 
 const loadedBoardsById = new Map<string, BuiltInBoard>();
 
-export function isBuiltInBoardId(id: string): boolean {
-  return BUILT_IN_BOARD_SUMMARIES.some((summary) => summary.id === id);
-}
-
 /** Parses the board's grips on the first call, and returns the same object on later calls. */
 export function findBuiltInBoard(id: string): BuiltInBoard | undefined {
   const loadedBoard = loadedBoardsById.get(id);

@@ -4,7 +4,7 @@ import { z } from 'zod';
 const lengthMmSchema = z.number().positive().max(2_000);
 const coordinateMmSchema = z.number().min(0).max(2_000);
 
-export const catalogGripSchema = z.strictObject({
+const catalogGripSchema = z.strictObject({
   ...gripSchema.pick({ id: true, number: true, side: true, type: true }).shape,
   shape: z.enum(['slot', 'round', 'ledge', 'surface', 'dome']),
   centerXMm: coordinateMmSchema,

@@ -17,7 +17,7 @@ export interface GripGeometry {
   sides: Record<'left' | 'right' | 'top' | 'bottom', SideKind>;
 }
 
-export function isInsideOutlines(outlines: Point[][], [x, y]: Point): boolean {
+function isInsideOutlines(outlines: Point[][], [x, y]: Point): boolean {
   return outlines.some(
     (outline) => listRowCrossings(outline, y).filter((crossingX) => crossingX < x).length % 2 === 1,
   );
@@ -36,7 +36,7 @@ export function listRowCrossings(outline: Point[], y: number): number[] {
 }
 
 /** Converts a point relative to the centre and rotation of `grip` to board coordinates. */
-export function convertToBoardPoint(grip: CatalogGrip, gripPoint: Point): Point {
+function convertToBoardPoint(grip: CatalogGrip, gripPoint: Point): Point {
   const [x, y] = rotatePoint(gripPoint, grip.rotationDeg ?? 0);
   return [grip.centerXMm + x, grip.centerYMm + y];
 }

@@ -6,6 +6,7 @@ const UNKNOWN_DEPTH_MM = 22;
 const DEFAULT_SLOPER_ANGLE_DEG = 30;
 const LIP_RADIUS_MM = 2.6;
 const FLOOR_FILLET_MM = 3;
+const MAX_RAMP_EXTENSION_MM = 12;
 const SEAM_DEPTH_MM = 1.8;
 
 /** Returns a distance in mm from the board's face at the grip-relative point (`u`, `v`). */
@@ -29,20 +30,28 @@ function calculateSeamDepth({ grip, halfWidthMm, sides }: GripGeometry, u: numbe
 export function createCavityProfile(geometry: GripGeometry, parallax: Point): GripProfile {
   const { grip, halfWidthMm, halfHeightMm, sides } = geometry;
   const depthMm = grip.depthMm ?? UNKNOWN_DEPTH_MM;
-  const maxShiftMm = (grip.shape === 'ledge' ? 0.9 : 0.62) * Math.min(halfWidthMm, halfHeightMm);
+  const maxShiftMm = (grip.shape === 'ledge' ? 0.7 : 0.62) * Math.min(halfWidthMm, halfHeightMm);
   const shiftU = clamp(parallax[0] * depthMm, -maxShiftMm, maxShiftMm);
   const shiftV = clamp(parallax[1] * depthMm, -maxShiftMm, maxShiftMm);
   const lipMm = Math.min(LIP_RADIUS_MM, depthMm / 3, halfHeightMm / 3);
+  // Above a ledge the face curves inward, instead of ending at a lip.
   const hasRamp = grip.shape === 'ledge' && sides.top === 'closed';
+  const rampStartV = -halfHeightMm - Math.min(MAX_RAMP_EXTENSION_MM, halfHeightMm);
+  const wallGeometry: GripGeometry = hasRamp
+    ? { ...geometry, sides: { ...sides, top: 'open' } }
+    : geometry;
 
   return (u, v) => {
     // The lip straddles the measured edge, so that the opening keeps its measured size.
-    const openingDistance = calculateInsideDistance(geometry, u, v) - lipMm * 0.45;
+    const openingDistance = calculateInsideDistance(wallGeometry, u, v) - lipMm * 0.45;
     const lipDepth = calculateRoundoverDrop(-openingDistance, lipMm);
-    const rampFactor = hasRamp ? smoothstep(-1.5 * halfHeightMm, 0.4 * halfHeightMm, v) : 1;
+    const rampFactor = hasRamp
+      ? clamp((v - rampStartV) / (0.2 * halfHeightMm - rampStartV), 0, 1) ** 2
+      : 1;
     if (openingDistance <= 0) return lipDepth * rampFactor;
 
-    const floorDistance = calculateInsideDistance(geometry, u - shiftU, v - shiftV) - lipMm * 0.45;
+    const floorDistance =
+      calculateInsideDistance(wallGeometry, u - shiftU, v - shiftV) - lipMm * 0.45;
     const wallWidth = Math.max(0, openingDistance - floorDistance) + FLOOR_FILLET_MM;
     const wallFraction = Math.min(1, openingDistance / wallWidth);
     const wallDepth =

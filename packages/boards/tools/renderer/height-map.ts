@@ -22,20 +22,20 @@ type SideFadesMm = Record<SideKind, { start: number; end: number }>;
 
 const CAVITY_FADES_MM: SideFadesMm = {
   joined: { start: 0.6, end: 2.6 },
-  closed: { start: 4, end: 6 },
+  closed: { start: 12, end: 13 },
   open: { start: 14, end: 24 },
 };
 const SURFACE_FADES_MM: SideFadesMm = {
-  ...CAVITY_FADES_MM,
   joined: { start: 2.5, end: 6 },
+  closed: { start: 4, end: 6 },
   open: { start: 26, end: 46 },
 };
 /** A ledge is open above, so it receives more light than a slot of the same depth. */
-const LEDGE_ENCLOSURE = 0.45;
+const LEDGE_ENCLOSURE = 0.55;
 const CAMERA_ELEVATION = 0.24;
 const CAMERA_DISTANCE_IN_BOARD_WIDTHS = 3.2;
 
-export interface HeightMap {
+interface HeightMap {
   /** In mm. The board's face is at 0, and the camera looks from positive heights. */
   heights: Float32Array;
   /** The depth in mm within a cavity, which attenuates the light. */

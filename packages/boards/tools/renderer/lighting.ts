@@ -45,7 +45,7 @@ const LIGHTS: AreaLight[] = [
   },
 ];
 
-export interface Lighting {
+interface Lighting {
   /** About 1 on the board's unshadowed face. */
   diffuse: Float32Array;
   specular: Float32Array;

@@ -6,9 +6,9 @@ import type { CatalogBoard } from '../catalog-schema';
 import { calculateLength, interpolate, smoothstep } from '../math';
 
 /** Linear light, 0-1. */
-export type Color = [red: number, green: number, blue: number];
+type Color = [red: number, green: number, blue: number];
 
-export interface Material {
+interface Material {
   baseColor: Color;
   /** The factor by which a pattern value of 1 multiplies `baseColor`. */
   patternTint: Color;

@@ -3,7 +3,7 @@ import { type Grip, MAX_GRIPS_PER_BOARD } from './board';
 
 /** Fractions of the image's width and height. */
 export type GripPoint = Pick<Grip, 'x' | 'y'>;
-export type GripDetails = Pick<Grip, 'type' | 'depthMm' | 'fingerCount' | 'handCount'>;
+type GripDetails = Pick<Grip, 'type' | 'depthMm' | 'fingerCount' | 'handCount'>;
 
 /** A point this near to the centre line has no mirror image. */
 const CENTER_TOLERANCE = 0.04;

@@ -11,8 +11,7 @@ export type Board = (BuiltInBoard & { isBuiltIn: true }) | (CustomBoard & { isBu
 
 export const DEFAULT_BOARD_ID: LocalValue<string> = { key: 'defaultBoardId', schema: idSchema };
 
-/** The topics of a query that calls `findBoard`. */
-export const BOARD_TOPICS = ['boards', 'boardMeasurements'];
+const BOARD_TOPICS = ['boards', 'boardMeasurements'];
 
 /** The grips of a built-in board include the user's own measurements. */
 export async function findBoard(reader: DatabaseReader, id: string): Promise<Board | null> {

@@ -77,7 +77,7 @@ export function PhotoSourceStep({ photoImport }: { photoImport: PhotoImport }): 
         <LoadingState message="Preparing your photo" />
       ) : (
         <EmptyState
-          illustration={<ViewfinderIllustration />}
+          illustration={!failure && <ViewfinderIllustration />}
           title="Photograph your board"
           message="Face it straight on, in good light, and fill the frame. Then tap each grip to mark it. The photo is saved without its location."
         />
