@@ -87,3 +87,30 @@ it('shows a duration of 180 s as 3:00', () => {
 
   expect(input).toHaveDisplayValue('3:00');
 });
+
+it('keeps the text of a duration when the field gains focus', () => {
+  const { input } = renderStepper(180, { format: 'duration', range: { min: 0, max: 900 } });
+
+  fireEvent(input, 'focus');
+
+  expect(input).toHaveDisplayValue('3:00');
+});
+
+it('reads a duration edited to 2:30 as 150 s', () => {
+  const { input, onChange } = renderStepper(180, {
+    format: 'duration',
+    range: { min: 0, max: 900 },
+  });
+
+  fireEvent.changeText(input, '2:30');
+
+  expect(onChange).toHaveBeenLastCalledWith(150);
+});
+
+it('stops selecting its text once the user types', () => {
+  const { input } = renderStepper(20);
+
+  fireEvent.changeText(input, '1');
+
+  expect(input).toHaveProp('selectTextOnFocus', false);
+});

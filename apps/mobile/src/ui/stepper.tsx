@@ -18,6 +18,7 @@ import { useFormatters } from './use-formatters';
 const DIGIT_WIDTH = 14;
 /** With less room than this, the controls move below the label. */
 const MIN_LABEL_WIDTH = 72;
+const MIN_HINT_WIDTH = 92;
 
 export interface StepperProps {
   label: string;
@@ -50,6 +51,13 @@ function calculateSteppedValue(
   return Math.min(max, Math.max(min, Number((nextStepCount * step).toFixed(6))));
 }
 
+/** Also reads the m:ss text of a duration that the user edited in part. NaN for other text. */
+function parseTypedValue(text: string, format: StepperProps['format']): number {
+  const clockTime = format === 'duration' && /^(\d+):([0-5]\d)$/.exec(text.trim());
+  if (clockTime) return Number(clockTime[1]) * 60 + Number(clockTime[2]);
+  return parseDecimal(text) ?? NaN;
+}
+
 export function Stepper({
   label,
   hint,
@@ -69,41 +77,49 @@ export function Stepper({
   const { fontScale } = useWindowDimensions();
   const { formatInputNumber } = useFormatters();
   const [typedText, setTypedText] = useState<string | null>(null);
-  const [isFocused, setIsFocused] = useState(false);
 
   const isSigned = range.min < 0;
-  const isClockTime = format === 'duration' && value >= 60 && !isFocused && !error;
+  const isTyping = typedText !== null && Object.is(parseTypedValue(typedText, format), value);
 
+  // Focus must not change the text: that would drop the selection that typing replaces.
   function getDisplayedText(): string {
-    const isTypedTextCurrent =
-      typedText !== null && Object.is(parseDecimal(typedText) ?? NaN, value);
-    if (isTypedTextCurrent && (isFocused || Number.isNaN(value))) return typedText;
+    if (isTyping) return typedText;
     if (Number.isNaN(value)) return '';
-    if (isClockTime) return formatClockTime(value);
+    if (format === 'duration' && value >= 60 && !error) return formatClockTime(value);
     return (isSigned && value > 0 ? '+' : '') + formatInputNumber(value);
   }
 
   function changeText(text: string): void {
     setTypedText(text);
-    onChange(parseDecimal(text) ?? NaN);
+    onChange(parseTypedValue(text, format));
+  }
+
+  function replaceValue(nextValue: number): void {
+    setTypedText(null);
+    onChange(nextValue);
   }
 
   function toggleSign(): void {
+    if (isTyping && typedText === '-') replaceValue(0);
     // Without a number yet, the sign starts the text that the user types next.
-    if (value === 0 || Number.isNaN(value)) changeText(typedText === '-' ? '0' : '-');
-    else onChange(-value);
+    else if (value === 0 || Number.isNaN(value)) changeText('-');
+    else replaceValue(-value);
   }
 
   const text = getDisplayedText();
-  const inputWidth =
+  const textWidth =
     Math.min(Math.max(text.length, 1), 8) *
       DIGIT_WIDTH *
       Math.min(fontScale, MAX_FONT_SCALES.condensed) +
     SPACING.xs;
+  // Android ignores `hitSlop` on a text input, so a narrow one overlaps its neighbours instead.
+  const inputWidth = Math.max(textWidth, TOUCH_TARGET_SIZE);
+  const inputLayout = { width: inputWidth, marginHorizontal: (textWidth - inputWidth) / 2 };
+  const labelWidth = hint === undefined ? MIN_LABEL_WIDTH : MIN_HINT_WIDTH;
 
   return (
     <Row isWrapping style={styles.row}>
-      <Column style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+      <Column style={[styles.label, { flexBasis: labelWidth * fontScale }]}>
         <Text variant="bodyStrong">{label}</Text>
         {hint !== undefined && !error && (
           <Text variant="caption" color="textMuted">
@@ -125,7 +141,7 @@ export function Stepper({
         <RepeatButton
           icon={Minus}
           label={`Decrease ${label}`}
-          onStep={() => onChange(calculateSteppedValue(value, -1, step, range))}
+          onStep={() => replaceValue(calculateSteppedValue(value, -1, step, range))}
         />
         <Row justify="center" style={styles.value}>
           <TextInput
@@ -133,21 +149,20 @@ export function Stepper({
             aria-label={label}
             value={text}
             onChangeText={changeText}
-            onFocus={() => setIsFocused(true)}
             onBlur={() => {
-              setIsFocused(false);
+              if (!Number.isNaN(value)) setTypedText(null);
               onBlur?.();
             }}
             inputMode={format === 'decimal' ? 'decimal' : 'numeric'}
             returnKeyType="done"
-            selectTextOnFocus={text !== '-'}
-            hitSlop={{ left: SPACING.xl, right: SPACING.xl }}
+            // Android selects again at the next layout, which a typed digit causes.
+            selectTextOnFocus={typedText === null}
             keyboardAppearance={colorScheme}
             selectionColor={colors.accent}
             maxFontSizeMultiplier={MAX_FONT_SCALES.condensed}
-            style={[styles.input, { width: inputWidth, color: error ? colors.error : colors.text }]}
+            style={[styles.input, inputLayout, { color: error ? colors.error : colors.text }]}
           />
-          {unit !== undefined && !isClockTime && (
+          {unit !== undefined && !text.includes(':') && (
             <Text
               variant="captionStrong"
               color="textMuted"
@@ -161,7 +176,7 @@ export function Stepper({
         <RepeatButton
           icon={Plus}
           label={`Increase ${label}`}
-          onStep={() => onChange(calculateSteppedValue(value, 1, step, range))}
+          onStep={() => replaceValue(calculateSteppedValue(value, 1, step, range))}
         />
       </Row>
     </Row>
@@ -182,5 +197,5 @@ const useStyles = createThemedStyles((colors) => ({
     textAlign: 'center',
     color: colors.text,
   },
-  unit: { marginTop: SPACING.sm },
+  unit: { marginTop: SPACING.sm, pointerEvents: 'none' },
 }));
