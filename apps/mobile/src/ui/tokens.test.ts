@@ -16,8 +16,8 @@ const TEXT_ON_BACKGROUND_PAIRS = [
   ...['text', 'textMuted', 'accent', 'success', 'error'].flatMap((text) => [
     [text, 'background'],
     [text, 'surface'],
+    [text, 'surfaceRaised'],
   ]),
-  ['textMuted', 'surfaceRaised'],
   ['onAccent', 'accent'],
   ['onSuccess', 'success'],
   ['accent', 'accentSurface'],
