@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { StartupGate } from './features/shell/startup-gate';
@@ -16,8 +17,11 @@ export function createApp(loadServices: ServicesLoader, overlay?: ReactNode): ()
   return function App() {
     return (
       <StartupGate loadServices={loadServices}>
-        <ExpoRoot context={routeContext} />
-        {overlay}
+        {/* Android supports one provider, so `overlay` shares it. */}
+        <KeyboardProvider>
+          <ExpoRoot context={routeContext} />
+          {overlay}
+        </KeyboardProvider>
       </StartupGate>
     );
   };

@@ -2,7 +2,6 @@ import { reloadAppAsync } from 'expo';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useServices } from '../../src/services/services-context';
@@ -78,11 +77,9 @@ export function DevMenu(): ReactNode {
   // The menu renders beside the router, outside the app's own providers.
   return (
     <SafeAreaProvider style={StyleSheet.absoluteFill}>
-      <KeyboardProvider>
-        <Sheet title="Dev menu" onDismiss={() => setIsOpen(false)}>
-          <DevMenuContent />
-        </Sheet>
-      </KeyboardProvider>
+      <Sheet title="Dev menu" onDismiss={() => setIsOpen(false)}>
+        <DevMenuContent />
+      </Sheet>
     </SafeAreaProvider>
   );
 }

@@ -55,5 +55,5 @@ export function Banner({ tone = 'info', icon, title, message, children }: Banner
 
 const styles = StyleSheet.create({
   banner: { padding: SPACING.lg, borderRadius: RADII.button },
-  actions: { columnGap: SPACING.lg, rowGap: SPACING.sm },
+  actions: { marginTop: SPACING.xs, columnGap: SPACING.lg, rowGap: SPACING.sm },
 });

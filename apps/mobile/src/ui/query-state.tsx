@@ -17,7 +17,11 @@ export function LoadingState({ message }: { message?: string }): ReactNode {
   const colors = useColors();
   return (
     <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={styles.loading}>
-      <ActivityIndicator size="large" color={colors.accent} aria-label={message ?? 'Loading'} />
+      <ActivityIndicator
+        size="large"
+        color={colors.accent}
+        accessibilityLabel={message ?? 'Loading'}
+      />
       {message !== undefined && (
         <Text color="textMuted" align="center">
           {message}

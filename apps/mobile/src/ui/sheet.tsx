@@ -45,6 +45,8 @@ export function Sheet({
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom safe area.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
         <Animated.View
@@ -58,7 +60,11 @@ export function Sheet({
             </Text>
             {hasCloseButton && <IconButton icon={X} label="Close" onPress={onDismiss} />}
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            style={styles.scrollView}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer ? (
@@ -92,6 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xl, paddingBottom: SPACING.md },
   title: { flex: 1 },
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },
 }));

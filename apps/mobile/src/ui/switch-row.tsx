@@ -17,7 +17,8 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // `Switch` does not convert `aria-label` for the native view.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

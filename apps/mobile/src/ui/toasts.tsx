@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,41 +44,41 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ShowToastContext value={setToast}>
       {children}
       {toast && (
-        <Animated.View
-          entering={FadeInUp.duration(150)}
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
           style={[
-            styles.toast,
+            styles.anchor,
             { bottom: insets.bottom + BOTTOM_OFFSET },
             !toast.action && styles.passThrough,
           ]}
         >
-          <Text variant="bodyStrong" color="background" style={styles.message}>
-            {toast.message}
-          </Text>
-          {toast.action && (
-            <Touchable
-              style={styles.action}
-              onPress={() => {
-                setToast(null);
-                toast.action?.onPress();
-              }}
-            >
-              <Text variant="bodyStrong" color="background" style={styles.actionLabel}>
-                {toast.action.label}
-              </Text>
-            </Touchable>
-          )}
-        </Animated.View>
+          <Animated.View entering={FadeInUp.duration(150)} style={styles.toast}>
+            <Text variant="bodyStrong" color="background" style={styles.message}>
+              {toast.message}
+            </Text>
+            {toast.action && (
+              <Touchable
+                style={styles.action}
+                onPress={() => {
+                  setToast(null);
+                  toast.action?.onPress();
+                }}
+              >
+                <Text variant="bodyStrong" color="background" style={styles.actionLabel}>
+                  {toast.action.label}
+                </Text>
+              </Touchable>
+            )}
+          </Animated.View>
+        </KeyboardStickyView>
       )}
     </ShowToastContext>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  anchor: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN },
   toast: {
-    position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,

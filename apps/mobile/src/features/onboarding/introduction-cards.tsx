@@ -84,16 +84,11 @@ export function IntroductionCards({ onContinue, onSkip }: IntroductionCardsProps
         onScroll={(event) => trackSwipe(event.nativeEvent.contentOffset.x)}
       >
         {CARDS.map(({ title, message, Illustration }, index) => (
-          <ScrollView
-            key={title}
-            aria-hidden={index !== cardIndex}
-            style={{ width }}
-            contentContainerStyle={styles.card}
-          >
+          <ScrollView key={title} style={{ width }} contentContainerStyle={styles.card}>
             <Column aria-hidden justify="center" style={styles.illustration}>
               <Illustration />
             </Column>
-            <Column gap="sm">
+            <Column gap="sm" aria-hidden={index !== cardIndex}>
               <Text variant="display" align="center">
                 {title}
               </Text>

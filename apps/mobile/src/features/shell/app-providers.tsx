@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { CalendarProvider } from '../../services/calendar-context';
 import { DialogProvider } from '../../ui/dialogs';
@@ -13,19 +12,17 @@ import { QueryProvider } from './query-provider';
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView style={styles.root}>
-      <KeyboardProvider>
-        <QueryProvider>
-          <CalendarProvider>
-            <SettingsProvider>
-              <DialogProvider>
-                <ToastProvider>
-                  <WorkoutLaunchProvider>{children}</WorkoutLaunchProvider>
-                </ToastProvider>
-              </DialogProvider>
-            </SettingsProvider>
-          </CalendarProvider>
-        </QueryProvider>
-      </KeyboardProvider>
+      <QueryProvider>
+        <CalendarProvider>
+          <SettingsProvider>
+            <DialogProvider>
+              <ToastProvider>
+                <WorkoutLaunchProvider>{children}</WorkoutLaunchProvider>
+              </ToastProvider>
+            </DialogProvider>
+          </SettingsProvider>
+        </CalendarProvider>
+      </QueryProvider>
     </GestureHandlerRootView>
   );
 }
