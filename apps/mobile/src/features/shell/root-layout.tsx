@@ -12,6 +12,7 @@ import { WorkoutRecovery } from '../runner/workout-recovery';
 import { SyncObserver } from '../sync/sync-observer';
 import { WidgetObserver } from '../widget/widget-observer';
 import { AppProviders } from './app-providers';
+import { WorkoutLinkGuard } from './workout-link-guard';
 import { WriteFailureObserver } from './write-failure-observer';
 
 function RootStack(): ReactNode {
@@ -36,6 +37,7 @@ export function RootLayout(): ReactNode {
       <RootStack />
       <WriteFailureObserver />
       <WorkoutRecovery />
+      <WorkoutLinkGuard />
       <PurchaseObserver />
       <SyncObserver />
       <MedalObserver />

@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import { flushUpdates, press, renderApp } from '../../../test/render-app';
 import { NewerDatabaseError } from '../../database/migrate-database';
 import { StartupGate } from './startup-gate';
+import { redirectSystemPath } from './workout-link-guard';
 
 async function renderStartup(loadServices) {
   jest.useFakeTimers();
@@ -53,5 +54,19 @@ describe('an unknown link', () => {
     await press('Go to Home');
 
     expect(screen.getByText('No plan yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a link from the widget', () => {
+  it('is followed outside a workout', async () => {
+    await renderApp({ url: '/import' });
+
+    expect(redirectSystemPath({ path: 'hangboard://habits' })).toBe('hangboard://habits');
+  });
+
+  it('is ignored during a workout', async () => {
+    await renderApp({ url: '/max-test', tier: 'yearly' });
+
+    expect(redirectSystemPath({ path: 'hangboard://habits' })).toBeNull();
   });
 });
