@@ -1,4 +1,9 @@
-import { hasErrorCode, hasHttpStatus, OfflineError } from '../../services/http/http-client';
+import {
+  hasErrorCode,
+  hasHttpStatus,
+  HttpError,
+  OfflineError,
+} from '../../services/http/http-client';
 import { SignInRequiredError } from '../account/account-state';
 
 interface FailureText {
@@ -31,5 +36,11 @@ export function describeShareFailure(error: unknown): FailureText {
   }
   // These replies name the limit that was exceeded.
   if (hasHttpStatus(error, 403, 413)) return { title: 'Over the limit', message: error.message };
-  return { title: "That didn't work", message: 'Nothing was lost. Try again in a moment.' };
+  if (error instanceof HttpError) {
+    return { title: "That didn't work", message: 'Nothing was lost. Try again in a moment.' };
+  }
+  return {
+    title: "That didn't work",
+    message: 'Nothing was lost. Check that your phone has free storage, then try again.',
+  };
 }

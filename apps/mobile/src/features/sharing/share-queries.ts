@@ -14,8 +14,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { useDatabaseMutation } from '../../database/database-hooks';
 import { findRecord } from '../../database/record-store';
 import { useServices } from '../../services/services-context';
+import { STORED_ACCOUNT } from '../account/account-state';
 import { useAccount, useWithSession } from '../account/use-account';
 import { awardMedal } from '../medals/medal-repository';
 
@@ -35,7 +37,8 @@ export function useShares(): UseQueryResult<Share[]> {
     queryFn: () => withSession((token) => api.listShares(token)),
     enabled: isSignedIn,
     gcTime: Infinity,
-    meta: { isPersisted: true },
+    // The topic removes the cached codes when the account signs out.
+    meta: { isPersisted: true, topics: [STORED_ACCOUNT.key] },
   });
 }
 
@@ -43,22 +46,27 @@ export function useCreateShare(): UseMutationResult<Share, Error, Plan> {
   const { api, database, photoStore } = useServices();
   const queryClient = useQueryClient();
   const withSession = useWithSession();
+  // A separate write, because its failure must not hide a share that now exists.
+  const { mutate: awardShareMedal } = useDatabaseMutation((transaction) =>
+    awardMedal(transaction, 'firstSharedPlan'),
+  );
 
   async function createShare(plan: Plan): Promise<Share> {
     const customBoard = await findRecord(database, 'boards', plan.boardId);
     const photo = customBoard && (await photoStore.readPhoto(customBoard.photoFileName));
-    const share = await withSession(async (token) => {
+    return withSession(async (token) => {
       if (photo) await api.uploadPhoto(token, customBoard.photoFileName, photo);
       return api.createShare(token, createShareSnapshot(plan, customBoard));
     });
-    await database.write((transaction) => awardMedal(transaction, 'firstSharedPlan'));
-    return share;
   }
 
   return useMutation({
     ...REQUEST_OPTIONS,
     mutationFn: createShare,
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: SHARE_LIST_KEY }),
+    onSuccess() {
+      awardShareMedal();
+      void queryClient.invalidateQueries({ queryKey: SHARE_LIST_KEY });
+    },
   });
 }
 

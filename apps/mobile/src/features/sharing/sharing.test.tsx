@@ -10,9 +10,10 @@ import {
 import { act, screen } from '@testing-library/react-native';
 
 import { FAKE_SIGN_IN_CODE } from '../../../dev/fakes/fake-api-service';
-import { press, renderApp, restartApp, typeText } from '../../../test/render-app';
+import { advanceTime, press, renderApp, restartApp, typeText } from '../../../test/render-app';
 import { signIn } from '../../../test/sign-in';
 import { listRecords } from '../../database/record-store';
+import { HttpError } from '../../services/http/http-client';
 
 const FAKE_CODE_PATTERN = /^7K3M-\d{4}$/;
 const PHOTO_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
@@ -106,6 +107,38 @@ describe('sharing a plan', () => {
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
   });
 
+  it('offers a retry after a server error', async () => {
+    const { api } = await renderShareScreen();
+    api.createShare = () => Promise.reject(new HttpError(500, 'Internal error'));
+
+    await press('Create share code');
+
+    expect(screen.getByText('Nothing was lost. Try again in a moment.')).toBeOnTheScreen();
+  });
+
+  it('shows the code when the disk is too full for the medal', async () => {
+    const { connection } = await renderShareScreen();
+    connection.failStatements(/^insert/);
+
+    await press('Create share code');
+
+    expect(screen.getByText(FAKE_CODE_PATTERN)).toBeOnTheScreen();
+  });
+
+  it('keeps no cached code after a sign-out', async () => {
+    const services = await renderShareScreen();
+    await press('Create share code');
+    await press('Your shared plans');
+    await advanceTime(1_000);
+    await restartApp(services, '/settings');
+
+    await press(/^Sign out/);
+    await press(/^Sign out/);
+    await advanceTime(1_000);
+
+    expect(await services.cacheStorage.getItem('REACT_QUERY_OFFLINE_CACHE')).not.toContain('7K3M');
+  });
+
   it('can be revoked from the list of shares', async () => {
     const { api } = await renderShareScreen();
     await press('Create share code');
@@ -173,6 +206,26 @@ describe('importing a plan', () => {
 
     const [board] = await listRecords(database, 'boards');
     expect(await photoStore.readPhoto(board.photoFileName)).toEqual(PHOTO_BYTES);
+  });
+
+  it('asks for free storage when the disk is full', async () => {
+    const { connection } = await openShareLink(createShareSnapshot(plan, null));
+    connection.failStatements(/^insert/);
+
+    await press('Add to my plans');
+
+    expect(screen.getByText(/has free storage/)).toBeOnTheScreen();
+  });
+
+  it('leaves no photo behind when the disk is full', async () => {
+    const { connection, photoStore } = await openShareLink(
+      createShareSnapshot(customPlan, customBoard),
+    );
+    connection.failStatements(/^insert/);
+
+    await press('Add to my plans');
+
+    expect(await photoStore.listPhotoFileNames()).toEqual([]);
   });
 
   it("moves the copy to the user's own board on request", async () => {
