@@ -1,9 +1,13 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { buildPlan, buildWorkout } from '@hangboard/core/testing';
 
 import { openSqlJsConnection } from '../../test/sql-js-connection';
 import { openDatabase } from './database';
 import { NewerDatabaseError } from './migrate-database';
 import { deleteRecord, findRecord, listRecords, saveRecord } from './record-store';
+import { workoutSets } from './workout-tables';
 
 const NOW_MS = Date.parse('2027-01-11T09:00:00Z');
 
@@ -42,6 +46,33 @@ describe('migrations', () => {
     await connection.execute('pragma user_version = 999');
 
     await expect(openDatabase(connection, Date.now)).rejects.toThrow(NewerDatabaseError);
+  });
+});
+
+// Never regenerate a released fixture: it shows that the migrations keep a user's data.
+describe('a database of version 1', () => {
+  async function openFixture() {
+    const bytes = readFileSync(path.join(__dirname, '../../test/fixtures/database-v1.sqlite'));
+    return openDatabase(await openSqlJsConnection(new Uint8Array(bytes)), Date.now);
+  }
+
+  it.each([
+    ['plans', 1],
+    ['planSchedules', 1],
+    ['activePlan', 1],
+    ['workouts', 16],
+    ['habits', 10],
+    ['checkIns', 146],
+    ['bodyWeights', 4],
+    ['maxTests', 2],
+  ])('opens with all its %s', async (collection, expectedCount) => {
+    expect(await listRecords(await openFixture(), collection)).toHaveLength(expectedCount);
+  });
+
+  it('opens with the rows of all its sets', async () => {
+    const { orm } = await openFixture();
+
+    expect(await orm.select().from(workoutSets)).toHaveLength(320);
   });
 });
 
