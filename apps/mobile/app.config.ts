@@ -3,12 +3,11 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import { APP_IDENTITY } from './config/app-identity';
+import { APP_IDENTITY, APPLICATION_ID } from './config/app-identity';
 import { createLinkConfig } from './config/link-config';
 import { NOTIFICATION_PERMISSIONS, NOTIFICATION_PLUGINS } from './config/notification-plugins';
 import { WIDGET_PLUGINS } from './config/widget-plugins';
 
-const APPLICATION_ID = 'app.hangboard.planner';
 const DARK_BACKGROUND = '#111315';
 const LIGHT_BACKGROUND = '#F6F3EE';
 
@@ -36,16 +35,17 @@ const config: ExpoConfig = {
     },
     intentFilters,
     permissions: NOTIFICATION_PERMISSIONS,
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker opens no camera without it before Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-iap',
-    'expo-localization',
+    // Android would otherwise mirror the layout, grip markers included, in a right-to-left locale.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
     [
@@ -57,7 +57,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // The plugin's backup rules would omit the database from Android's backup and phone transfer.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       {

@@ -4,3 +4,5 @@ export const APP_IDENTITY = {
   slug: 'hangboard-training-planner',
   scheme: 'hangboard',
 };
+
+export const APPLICATION_ID = 'app.hangboard.planner';

@@ -8,7 +8,7 @@ import { createFakePurchaseService } from '../fakes/fake-purchase-service';
 /** The real device services, with fake purchases and a network that the dev menu can cut. */
 export async function createPhoneServices(): Promise<DevServices> {
   const services = await createProductionServices();
-  const { cacheStorage, clock, serverUrl, tokenStore } = services;
+  const { cacheStorage, clock, serverUrl } = services;
   const network = createFakeNetworkService();
   const http = createHttpClient(serverUrl, createSwitchableFetch(network));
   return {
