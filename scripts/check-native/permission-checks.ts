@@ -11,6 +11,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.SCHEDULE_EXACT_ALARM',
   'android.permission.VIBRATE',
+  // Limited to Android 12 and earlier: expo-image-picker's camera needs it on Android 7-9.
+  'android.permission.WRITE_EXTERNAL_STORAGE',
   'com.android.vending.BILLING',
 ];
 const EXPECTED_IOS_USAGE_KEYS = [
