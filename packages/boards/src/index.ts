@@ -1,7 +1,8 @@
 import { createDeterministicId } from '@hangboard/core';
 
-import type { BuiltInBoard, BuiltInGrip } from './built-in-board';
+import type { BuiltInBoard } from './built-in-board';
 import { BUILT_IN_BOARD_SUMMARIES, GRIPS_JSON_BY_SLUG } from './catalog.generated';
+import { type PackedGrip, unpackGrip } from './packed-grip';
 
 export type * from './built-in-board';
 /** Featured boards first, then by maker and name. */
@@ -21,7 +22,7 @@ export function findBuiltInBoard(id: string): BuiltInBoard | undefined {
   const gripsJson = summary && GRIPS_JSON_BY_SLUG[summary.slug];
   if (!summary || !gripsJson) return undefined;
 
-  const board = { ...summary, grips: JSON.parse(gripsJson) as BuiltInGrip[] };
+  const board = { ...summary, grips: (JSON.parse(gripsJson) as PackedGrip[]).map(unpackGrip) };
   loadedBoardsById.set(id, board);
   return board;
 }

@@ -7,6 +7,7 @@ import { describe, expect, it } from 'vitest';
 
 import { BUILT_IN_BOARD_SUMMARIES, findBuiltInBoard, INITIAL_BOARD_ID } from '../src';
 import { readCatalog } from '../tools/catalog-files';
+import { convertToGrips } from '../tools/convert-board';
 import { generateCatalogModule, generateImagesModule } from '../tools/generate-modules';
 import { CATALOG_DIRECTORY, IMAGE_DIRECTORY, SOURCE_DIRECTORY } from '../tools/paths';
 import releasedGripIds from './fixtures/released-grip-ids.json';
@@ -29,6 +30,10 @@ describe('built-in boards', () => {
 
   it('returns undefined for an unknown id', () => {
     expect(findBoardBySlug('unknown')).toBeUndefined();
+  });
+
+  it('unpacks every grip to the values of its catalog file', () => {
+    expect(allGrips).toEqual(catalog.flatMap(convertToGrips));
   });
 
   it('has only valid grips', () => {
