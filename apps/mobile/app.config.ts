@@ -1,9 +1,10 @@
 // Lets this file import other TypeScript modules.
 import 'tsx/cjs';
 
+import { APPLICATION_ID } from '@hangboard/core';
 import type { ExpoConfig } from 'expo/config';
 
-import { APP_IDENTITY, APPLICATION_ID } from './config/app-identity';
+import { APP_IDENTITY } from './config/app-identity';
 import { createLinkConfig } from './config/link-config';
 import { NOTIFICATION_PERMISSIONS, NOTIFICATION_PLUGINS } from './config/notification-plugins';
 import { WIDGET_PLUGINS } from './config/widget-plugins';

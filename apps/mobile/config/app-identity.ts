@@ -4,5 +4,3 @@ export const APP_IDENTITY = {
   slug: 'hangboard-training-planner',
   scheme: 'hangboard',
 };
-
-export const APPLICATION_ID = 'app.hangboard.planner';

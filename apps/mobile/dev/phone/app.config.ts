@@ -1,7 +1,9 @@
 // Lets this file import other TypeScript modules.
 import 'tsx/cjs';
 
-import { APP_IDENTITY, APPLICATION_ID } from '../../config/app-identity';
+import { APPLICATION_ID } from '@hangboard/core';
+
+import { APP_IDENTITY } from '../../config/app-identity';
 
 export default {
   ...APP_IDENTITY,

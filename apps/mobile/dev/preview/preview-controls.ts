@@ -6,7 +6,7 @@ import type { DevServices } from '../dev-services';
 import { type Seed, seedApp } from '../seed-app';
 
 /** What end-to-end tests, screenshots and benchmarks call in the page. */
-export interface PreviewControls {
+interface PreviewControls {
   loadServices: () => Promise<DevServices>;
   seedApp: (seed: Seed) => Promise<void>;
   listRecords: (collection: CollectionName) => Promise<unknown[]>;
