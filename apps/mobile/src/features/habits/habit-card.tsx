@@ -41,7 +41,7 @@ export function HabitCard({ summary }: { summary: HabitSummary }): ReactNode {
     <Card>
       <Touchable
         accessibilityHint={describeGrid(summary)}
-        onPress={() => router.push(`/habits/${habit.id}`)}
+        onPress={() => router.navigate(`/habits/${habit.id}`)}
         style={styles.body}
       >
         <Column style={styles.heading}>

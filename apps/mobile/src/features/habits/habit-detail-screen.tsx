@@ -109,7 +109,7 @@ export function HabitDetailScreen(): ReactNode {
     <IconButton
       icon={Pencil}
       label="Edit habit"
-      onPress={() => router.push(`/habits/${id}/edit`)}
+      onPress={() => router.navigate(`/habits/${id}/edit`)}
     />
   );
   return (

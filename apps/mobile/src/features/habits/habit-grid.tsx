@@ -1,5 +1,5 @@
 import type { HabitDayStatus } from '@hangboard/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -18,7 +18,11 @@ const CELL_PATH =
 const DASH_PATH = 'm-3 0h6';
 
 /** One column a week, oldest first. Each status is one path, so a grid is a few native views. */
-export function HabitGrid({ statuses }: { statuses: readonly HabitDayStatus[] }): ReactNode {
+export const HabitGrid = memo(function HabitGrid({
+  statuses,
+}: {
+  statuses: readonly HabitDayStatus[];
+}): ReactNode {
   const colors = useColors();
 
   function buildPath(status: HabitDayStatus, cellPath: string): string {
@@ -52,7 +56,7 @@ export function HabitGrid({ statuses }: { statuses: readonly HabitDayStatus[] })
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, flexBasis: 130, maxWidth: 230, aspectRatio: GRID_WIDTH / GRID_HEIGHT },

@@ -4,7 +4,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/button';
@@ -25,17 +25,22 @@ function formatTodayProgress(summaries: readonly HabitSummary[]): string {
   return dueCount === 0 ? 'Nothing due today' : `${doneCount} of ${dueCount} done today`;
 }
 
+// FlashList renders every row again when `renderItem` changes, so this is no closure.
+function renderHabit({ item }: { item: HabitSummary }): ReactElement {
+  return (
+    <View style={styles.item}>
+      <HabitCard summary={item} />
+    </View>
+  );
+}
+
 function HabitList({ summaries }: { summaries: HabitSummary[] }): ReactNode {
   const router = useRouter();
   return (
     <FlashList
       data={summaries}
       keyExtractor={({ habit }) => habit.id}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          <HabitCard summary={item} />
-        </View>
-      )}
+      renderItem={renderHabit}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListFooterComponent={
@@ -45,14 +50,14 @@ function HabitList({ summaries }: { summaries: HabitSummary[] }): ReactNode {
               icon={Plus}
               title="Add another habit"
               subtitle="Stretching, rest days, skin care"
-              onPress={() => router.push('/habits/new')}
+              onPress={() => router.navigate('/habits/new')}
             />
           )}
           <ListRow
             icon={LayoutGrid}
             title="Check in from your home screen"
             subtitle="Add the week widget"
-            onPress={() => router.push('/widget')}
+            onPress={() => router.navigate('/widget')}
           />
         </RowGroup>
       }
@@ -75,10 +80,14 @@ export function HabitsScreen(): ReactNode {
             <IconButton
               icon={ArrowUpDown}
               label="Reorder habits"
-              onPress={() => router.push('/habits/reorder')}
+              onPress={() => router.navigate('/habits/reorder')}
             />
           )}
-          <IconButton icon={Plus} label="Add habit" onPress={() => router.push('/habits/new')} />
+          <IconButton
+            icon={Plus}
+            label="Add habit"
+            onPress={() => router.navigate('/habits/new')}
+          />
         </>
       }
     />
@@ -95,7 +104,7 @@ export function HabitsScreen(): ReactNode {
               title="No habits yet"
               message="Pick something to keep up, choose its days and watch the streak grow."
             >
-              <Button label="Add a habit" onPress={() => router.push('/habits/new')} />
+              <Button label="Add a habit" onPress={() => router.navigate('/habits/new')} />
             </EmptyState>
           )
         }

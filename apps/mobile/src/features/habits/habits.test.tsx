@@ -69,6 +69,13 @@ describe('checking in', () => {
     expect(getCheckbox()).not.toBeChecked();
   });
 
+  it('is reported when the disk is full', async () => {
+    const { connection } = await renderHabits();
+    connection.failStatements(/^insert/);
+    await press('Check in: Train', 'checkbox');
+    expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
+  });
+
   it('repairs the streak for a past day', async () => {
     await renderHabits({ records: { checkIns: LAST_WEEK.slice(0, 2) } });
     await press('Train');

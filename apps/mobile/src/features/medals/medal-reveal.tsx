@@ -1,4 +1,5 @@
 import type { Medal } from '@hangboard/core';
+import { StatusBar } from 'expo-status-bar';
 import LottieView from 'lottie-react-native';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
@@ -76,6 +77,7 @@ export function MedalReveal({
 
   return (
     <ColorSchemeContext value="dark">
+      <StatusBar style="light" />
       <Overlay label="New medal" onDismiss={onDismissAll}>
         <Animated.View
           entering={FadeIn}

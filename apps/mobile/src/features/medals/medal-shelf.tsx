@@ -41,7 +41,7 @@ export function MedalShelf(): ReactNode {
   return (
     <Card
       accessibilityHint="Opens Achievements"
-      onPress={() => requireAccess(() => router.push('/achievements'))}
+      onPress={() => requireAccess(() => router.navigate('/achievements'))}
     >
       <Row gap="sm" justify="space-between" isWrapping>
         <Text variant="overline" color="textMuted">

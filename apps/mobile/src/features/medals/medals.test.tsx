@@ -88,6 +88,14 @@ describe('the reveal', () => {
     expect(screen.queryByText('New medal')).toBeNull();
   });
 
+  it('closes when the disk is full', async () => {
+    const services = await renderApp({ tier: 'yearly' });
+    await saveFirstWorkout(services);
+    services.connection.failStatements(/^insert/);
+    await press('Nice');
+    expect(screen.queryByText('New medal')).toBeNull();
+  });
+
   it('waits for a purchase', async () => {
     const services = await renderApp();
     await saveFirstWorkout(services);

@@ -85,6 +85,13 @@ describe('the settings', () => {
     expect(screen.getByRole('button', { name: 'Save time' })).toBeDisabled();
   });
 
+  it('report a change that could not be saved', async () => {
+    const { connection } = await turnOnReminder();
+    connection.failStatements(/^insert/);
+    await toggleReminder(false);
+    expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
+  });
+
   it('cancel every reminder when turned off', async () => {
     const services = await turnOnReminder();
     await toggleReminder(false);

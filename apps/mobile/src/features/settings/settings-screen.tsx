@@ -27,13 +27,13 @@ export function SettingsScreen(): ReactNode {
           icon={RectangleEllipsis}
           title="My board"
           subtitle={board && formatBoardName(board)}
-          onPress={() => router.push('/boards')}
+          onPress={() => router.navigate('/boards')}
         />
         <ListRow
           icon={BookOpen}
           title="Training tips"
           subtitle="Warm up, rest and look after your fingers"
-          onPress={() => router.push('/tips')}
+          onPress={() => router.navigate('/tips')}
         />
       </RowGroup>
       <CueSettings />
