@@ -1,14 +1,17 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { File } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
+import type { TrackSegment } from './background-audio/background-audio-service';
 import { createExpoBackgroundAudioService } from './background-audio/expo-background-audio-service';
 import { createExpoBeepService } from './beep/expo-beep-service';
 import { createExpoRestAlertService } from './rest-alert/expo-rest-alert-service';
 import { createExpoSpeechService } from './speech/expo-speech-service';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: {} }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
@@ -24,11 +27,14 @@ const player = {
   seekTo: jest.fn(),
   play: jest.fn(),
   pause: jest.fn(),
+  replace: jest.fn(),
   setActiveForLockScreen: jest.fn(),
   clearLockScreenControls: jest.fn(),
   remove: jest.fn(),
   release: jest.fn(),
 };
+
+const file = { uri: 'file:///cache/track.wav', create: jest.fn(), write: jest.fn() };
 
 function getCallOrder(mockedFunction: (...parameters: never[]) => unknown) {
   return jest.mocked(mockedFunction).mock.invocationCallOrder[0];
@@ -36,7 +42,9 @@ function getCallOrder(mockedFunction: (...parameters: never[]) => unknown) {
 
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.spyOn(performance, 'now').mockReturnValue(0);
   jest.mocked(createAudioPlayer).mockReturnValue(player as never);
+  jest.mocked(File).mockImplementation(() => file as never);
   jest.mocked(Speech.speak).mockImplementation((_text, options) => options?.onDone?.());
   player.addListener.mockReturnValue({ remove: jest.fn() });
 });
@@ -86,6 +94,53 @@ describe('the beep service', () => {
 });
 
 describe('the background audio service', () => {
+  const segment: TrackSegment = {
+    beeps: [{ name: 'hang', offsetMs: 1000 }],
+    durationMs: 2000,
+    volume: 1,
+  };
+
+  async function startService(listener = jest.fn()) {
+    const service = createExpoBackgroundAudioService();
+    await service.start('Repeaters', listener);
+    return service;
+  }
+
+  it('renders a 280 ms beep at its offset in the segment', async () => {
+    await (await startService()).playSegment(segment);
+    const [[bytes]] = file.write.mock.calls as [Uint8Array][];
+    const samples = new Int16Array(bytes.buffer, 44);
+    const soundIndices = [samples.findIndex(Boolean), samples.findLastIndex(Boolean)];
+    expect(soundIndices.map((index) => Math.round(index / 11.025))).toEqual([1000, 1280]);
+  });
+
+  it('plays a segment once, on the player that is running', async () => {
+    await (await startService()).playSegment(segment);
+    expect(player.replace).toHaveBeenCalledWith({ uri: file.uri });
+    expect(player).toMatchObject({ loop: false });
+  });
+
+  it('returns to standby when a segment cannot be written', async () => {
+    const service = await startService();
+    await service.playSegment(segment);
+    file.write.mockImplementation(() => {
+      throw new Error('Disk full');
+    });
+    await expect(service.playSegment(segment)).rejects.toThrow('Disk full');
+    expect(player).toMatchObject({ loop: true });
+  });
+
+  it('does not report the pause of a source change as a stop', async () => {
+    const listener = jest.fn();
+    await (await startService(listener)).playSegment(segment);
+    const [[, emitStatus]] = player.addListener.mock.calls;
+
+    emitStatus({ playing: true, isBuffering: false });
+    emitStatus({ playing: false, isBuffering: false });
+
+    expect(listener.mock.calls).toEqual([[true]]);
+  });
+
   it('uses the lock screen controls on Android only', async () => {
     await createExpoBackgroundAudioService().start('Repeaters', jest.fn());
     const androidCalls = [[true, { title: 'Repeaters' }, { isLiveStream: true }]];

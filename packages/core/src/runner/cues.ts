@@ -1,6 +1,6 @@
 import type { WeightUnit } from '../common';
 import { isCountedMovement } from '../timeline';
-import { MAX_PHASE_CUE_LATENESS_MS } from './advance-runner';
+import { advanceRunner, MAX_PHASE_CUE_LATENESS_MS } from './advance-runner';
 import { formatChangeAnnouncement, formatHangCue, formatRestCue } from './cue-text';
 import { getRunnerExercise, type RunnerProgram } from './runner-session';
 import {
@@ -17,6 +17,11 @@ export interface Cue {
   type: 'phase' | 'count' | 'notice';
   speech?: string;
   beep?: BeepName;
+}
+
+export interface ScheduledBeep {
+  name: BeepName;
+  offsetMs: number;
 }
 
 /** A rest at least this long announces changes and warns before its end. */
@@ -55,6 +60,33 @@ export function findDueCue(
       : findRestCue(program, state, elapsedSec, weightUnit);
   const latenessMs = state.phaseElapsedMs - elapsedSec * 1000;
   return cue?.type === 'count' && latenessMs > MAX_COUNT_LATENESS_MS ? undefined : cue;
+}
+
+/** Cues, phase boundaries and countdown changes all lie on the whole seconds of a phase. */
+export function getNextSecondDelayMs(state: RunnerState): number {
+  return Math.ceil(1000 - (state.phaseElapsedMs % 1000));
+}
+
+/** Returns the beeps of the `durationMs` after `state`, if the climber issues no command. */
+export function listUpcomingBeeps(
+  program: RunnerProgram,
+  state: RunnerState,
+  durationMs: number,
+): ScheduledBeep[] {
+  const beeps: ScheduledBeep[] = [];
+  let currentState = state;
+  let offsetMs = 0;
+  while (currentState.status === 'running') {
+    const delayMs = getNextSecondDelayMs(currentState);
+    offsetMs += delayMs;
+    if (offsetMs >= durationMs) break;
+    const nextState = advanceRunner(program, currentState, delayMs);
+    // The weight unit affects only speech.
+    const name = findDueCue(program, currentState, nextState, 'kg')?.beep;
+    if (name) beeps.push({ name, offsetMs });
+    currentState = nextState;
+  }
+  return beeps;
 }
 
 /** Returns the time until the end of the current long rest, or of one after the current hang. */

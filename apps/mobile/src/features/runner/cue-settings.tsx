@@ -26,7 +26,7 @@ function VolumeRow(): ReactNode {
   function playTestCue(): void {
     createCuePlayer(services).play(
       { type: 'phase', speech: 'Hang', beep: 'hang' },
-      { isVoiceEnabled, volume: voiceVolume },
+      { isBeepEnabled: true, isVoiceEnabled, volume: voiceVolume },
     );
   }
 
@@ -35,10 +35,9 @@ function VolumeRow(): ReactNode {
       <Text variant="bodyStrong">Volume · {volumePercent} %</Text>
       <Row gap="md">
         <Slider
-          aria-label="Volume"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={volumePercent}
+          // Slider passes its props to the native view, which does not know the `aria-*` names.
+          accessibilityLabel="Volume"
+          accessibilityValue={{ min: 0, max: 100, now: volumePercent }}
           value={voiceVolume}
           step={0.05}
           tapToSeek

@@ -6,6 +6,7 @@ import {
 } from '@hangboard/core';
 
 import type { Services } from '../../../services/services';
+import { createBeepTrack } from './beep-track';
 import { ignoreFailure } from './ignore-failure';
 
 export type BackgroundServices = Pick<
@@ -16,8 +17,10 @@ export type BackgroundServices = Pick<
 interface BackgroundLayer {
   /** True once the OS has stopped audio that was playing, as it does for a call. */
   isAudioInterrupted: () => boolean;
-  /** Makes the audio and the rest alert match `state`. */
-  update: (state: RunnerState) => void;
+  /** True while the track sounds the beeps, so that the cue player must not. */
+  isPlayingBeeps: () => boolean;
+  /** Makes the audio and the rest alert match `state`. `volume` is 0-1. */
+  update: (state: RunnerState, volume: number) => void;
   /** Ends an interruption, so that the next `update` starts the audio again. */
   clearInterruption: () => void;
   stop: () => void;
@@ -33,6 +36,7 @@ export function createBackgroundLayer(
   { appState, backgroundAudio, clock, restAlert }: BackgroundServices,
   onPlaybackEvent: () => void,
 ): BackgroundLayer {
+  const beepTrack = createBeepTrack(program, backgroundAudio);
   let audioStatus: 'off' | 'starting' | 'playing' | 'interrupted' = 'off';
   let lastRunningMs = 0;
   let alertAtMs: number | undefined;
@@ -42,6 +46,7 @@ export function createBackgroundLayer(
     const started = backgroundAudio.start(program.session.title, (isPlaying) => {
       if (audioStatus === 'off') return;
       audioStatus = isPlaying ? 'playing' : 'interrupted';
+      if (!isPlaying) beepTrack.reset();
       onPlaybackEvent();
     });
     ignoreFailure(started);
@@ -50,6 +55,7 @@ export function createBackgroundLayer(
   function stopAudio(): void {
     if (audioStatus === 'off') return;
     audioStatus = 'off';
+    beepTrack.reset();
     ignoreFailure(backgroundAudio.stop());
   }
 
@@ -63,6 +69,13 @@ export function createBackgroundLayer(
     ) {
       stopAudio();
     }
+  }
+
+  function updateBeepTrack(state: RunnerState, volume: number): void {
+    if (audioStatus !== 'playing') return;
+    const isPaused = state.status === 'paused' || state.status === 'interrupted';
+    if (appState.isForeground() || isPaused) beepTrack.silence();
+    else beepTrack.play(state, volume);
   }
 
   function cancelAlert(): void {
@@ -89,8 +102,10 @@ export function createBackgroundLayer(
 
   return {
     isAudioInterrupted: () => audioStatus === 'interrupted',
-    update(state) {
+    isPlayingBeeps: beepTrack.isAudible,
+    update(state, volume) {
       updateAudio(state);
+      updateBeepTrack(state, volume);
       updateAlert(state);
     },
     clearInterruption() {

@@ -13,7 +13,7 @@ export interface CueOutputSettings {
 
 interface CuePlayer {
   prepare: () => void;
-  play: (cue: Cue, settings: CueOutputSettings) => void;
+  play: (cue: Cue, settings: CueOutputSettings & { isBeepEnabled: boolean }) => void;
   stop: () => void;
 }
 
@@ -37,8 +37,8 @@ export function createCuePlayer({ speech, beeps, haptics }: CueServices): CuePla
       ignoreFailure(speech.prepare());
     },
 
-    play(cue, { isVoiceEnabled, volume }) {
-      if (cue.beep) ignoreFailure(beeps.play(cue.beep, volume));
+    play(cue, { isBeepEnabled, isVoiceEnabled, volume }) {
+      if (cue.beep && isBeepEnabled) ignoreFailure(beeps.play(cue.beep, volume));
       if (cue.type === 'phase') haptics.trigger(cue.beep === 'hang' ? 'hang' : 'rest');
 
       // Other cues interrupt the voice. A count is dropped instead: its tick carries the time.

@@ -177,6 +177,56 @@ describe('with the screen locked', () => {
     ]);
   });
 
+  /** Returns the beeps of both players, in order of time. */
+  function listHeardBeeps({ beeps, backgroundAudio }: ReturnType<typeof startTestRunner>) {
+    return [...beeps.playedBeeps, ...backgroundAudio.listPlayedBeeps()].sort(
+      (first, second) => first.atMs - second.atMs,
+    );
+  }
+
+  async function listForegroundBeeps(durationMs: number) {
+    const { beeps, stop } = startTestRunner(repeaterSession);
+    await jest.advanceTimersByTimeAsync(durationMs);
+    stop();
+    return beeps.playedBeeps;
+  }
+
+  it('has every later beep of a whole session in the track', async () => {
+    const [, ...expectedBeeps] = await listForegroundBeeps(531_000);
+    const { backgroundAudio, playWithFrozenTimers } = startLockedRunner();
+    await playWithFrozenTimers(531_000);
+    expect(backgroundAudio.listPlayedBeeps()).toEqual(expectedBeeps);
+  });
+
+  it('sounds each beep once while the screen is locked and unlocked', async () => {
+    const expectedBeeps = await listForegroundBeeps(57_000);
+    const runner = startTestRunner(repeaterSession);
+    for (let round = 0; round < 10; round++) {
+      runner.appState.setForeground(round % 2 === 1);
+      await runner.playWithFrozenTimers(5700);
+    }
+    expect(listHeardBeeps(runner)).toEqual(expectedBeeps);
+  });
+
+  it('beeps on time after the audio returns from a call', async () => {
+    const expectedBeeps = await listForegroundBeeps(240_000);
+    const runner = startLockedRunner();
+    await runner.playWithFrozenTimers(60_000);
+    runner.backgroundAudio.emitPlayback(false);
+    advanceClocksOnly(20_000);
+    await runner.playWithFrozenTimers(160_000);
+    expect(listHeardBeeps(runner)).toEqual(expectedBeeps);
+  });
+
+  it('beeps without the track when a segment cannot be written', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const expectedBeeps = await listForegroundBeeps(20_000);
+    const { backgroundAudio, beeps, playWithFrozenTimers } = startLockedRunner();
+    jest.spyOn(backgroundAudio, 'playSegment').mockRejectedValue(new Error('Disk full'));
+    await playWithFrozenTimers(20_000);
+    expect(beeps.playedBeeps).toEqual(expectedBeeps);
+  });
+
   it('counts every rep of a whole session from playback events alone', async () => {
     const { controller, playWithFrozenTimers } = startLockedRunner();
     await playWithFrozenTimers(531_000);

@@ -1,6 +1,7 @@
 import {
   advanceRunner,
   findDueCue,
+  getNextSecondDelayMs,
   type RunnerCommand,
   type RunnerProgram,
   type RunnerState,
@@ -65,17 +66,16 @@ export function createRunnerController(options: RunnerControllerOptions): Runner
   function applyState(previousState: RunnerState | undefined, nextState: RunnerState): void {
     state = nextState;
     const cue = findDueCue(program, previousState, state, settings.weightUnit);
-    if (cue) cuePlayer.play(cue, settings);
+    if (cue) cuePlayer.play(cue, { ...settings, isBeepEnabled: !backgroundLayer.isPlayingBeeps() });
     scheduleTick();
-    backgroundLayer.update(state);
+    backgroundLayer.update(state, settings.volume);
     listeners.forEach((listener) => listener());
   }
 
-  /** Cues, phase boundaries and countdown changes all lie on the whole seconds of a phase. */
   function scheduleTick(): void {
     clearTimeout(timeoutId);
     if (state.status !== 'running') return;
-    timeoutId = setTimeout(tick, Math.ceil(1000 - (state.phaseElapsedMs % 1000)));
+    timeoutId = setTimeout(tick, getNextSecondDelayMs(state));
   }
 
   function handleAppStateChange(isForeground: boolean): void {
@@ -83,7 +83,7 @@ export function createRunnerController(options: RunnerControllerOptions): Runner
     tick();
     if (!isForeground) return;
     backgroundLayer.clearInterruption();
-    backgroundLayer.update(state);
+    backgroundLayer.update(state, settings.volume);
   }
 
   return {
