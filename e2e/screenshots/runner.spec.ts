@@ -6,7 +6,7 @@ import type { FakeBackgroundAudioService } from '../../apps/mobile/dev/fakes/fak
 import type { Seed } from '../../apps/mobile/dev/seed-app';
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
-import { buildWorkoutSeed, getGripPair } from '../support/workout-seed';
+import { buildWorkoutSeed, getGripPair } from '../../apps/mobile/test/workout-seed';
 
 const MAX_HANGS = buildExercise({
   ...getGripPair(10),

@@ -1,10 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildExercise, buildPlan, buildSession } from '../../test/builders';
+import { buildMaxTest } from '../../test/progress-builders';
 import { findSuggestionTarget, setPlannedLoad } from './apply-load';
 
 const RAISE = { action: 'raise', addedKg: 11, reason: 'feltSolid' };
 const LOWER = { action: 'lower', addedKg: 6, reason: 'missedManyReps' };
+
+const EDGE = { number: 10, type: 'edge', depthMm: 20, fingerCount: 4 };
+const GRIPS = { leftGrip: EDGE, rightGrip: EDGE };
+/** A maximum of 100 kg in total. */
+const CONTEXT = { tests: [buildMaxTest('2027-01-04')], bodyWeightKg: 70, smallestWeightKg: 1 };
 
 function buildSessionAt(addedKg, { isDeload, ...exerciseFields } = {}) {
   return buildSession({ isDeload, exercises: [buildExercise({ addedKg, ...exerciseFields })] });
@@ -13,7 +19,14 @@ function buildSessionAt(addedKg, { isDeload, ...exerciseFields } = {}) {
 /** Applies `suggestion` for an exercise that was done at +10 kg, and returns the planned loads. */
 function applyToSessions(suggestion, remainingSessions, exercises = [buildExercise()]) {
   const exerciseIndex = exercises.length - 1;
-  const target = findSuggestionTarget({ suggestion, exercises, exerciseIndex, remainingSessions });
+  const target = findSuggestionTarget({
+    suggestion,
+    exercises,
+    exerciseIndex,
+    remainingSessions,
+    grips: GRIPS,
+    context: CONTEXT,
+  });
   const plan = setPlannedLoad(
     buildPlan({ sessions: remainingSessions }),
     target?.exerciseIds ?? [],
@@ -44,6 +57,12 @@ describe('applying a suggestion', () => {
 
   it('does not raise a lighter planned load after missed reps', () => {
     expect(applyToSessions(LOWER, [buildSessionAt(5)])).toEqual([5]);
+  });
+
+  it('does not raise a lighter planned percentage after missed reps', () => {
+    const fields = { gripPosition: 'halfCrimp', loadPercent: 60 };
+    const sessions = [buildSessionAt(0, fields)];
+    expect(applyToSessions(LOWER, sessions, [buildExercise(fields)])).toEqual(['60 %']);
   });
 
   it('lowers a deload session', () => {

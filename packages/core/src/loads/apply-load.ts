@@ -1,5 +1,7 @@
 import type { Exercise, PlanDraft, Session } from '../plans';
+import type { ExerciseGrips } from '../workouts';
 import { isSameLoad } from './load-increments';
+import { type LoadContext, resolveLoad } from './resolve-load';
 import type { LoadSuggestion, SuggestionReason } from './suggest-load';
 
 const MISSED_REP_REASONS: SuggestionReason[] = [
@@ -12,6 +14,8 @@ const MISSED_REP_REASONS: SuggestionReason[] = [
 export interface SuggestionTarget {
   /** The exercise as the next session plans it. */
   nextExercise: Exercise;
+  /** The load at which `nextExercise` would start. Null for a percentage that no test resolves. */
+  plannedKg: number | null;
   exerciseIds: string[];
 }
 
@@ -22,6 +26,9 @@ interface SuggestionTargetInput {
   exerciseIndex: number;
   /** The sessions that are still to be trained, in order. */
   remainingSessions: readonly Session[];
+  /** The grips of the exercise and the tests, which resolve a planned percentage. */
+  grips: ExerciseGrips;
+  context: LoadContext;
 }
 
 function isSameExercise(first: Exercise, second: Exercise): boolean {
@@ -49,6 +56,8 @@ export function findSuggestionTarget({
   exercises,
   exerciseIndex,
   remainingSessions,
+  grips,
+  context,
 }: SuggestionTargetInput): SuggestionTarget | null {
   const exercise = exercises[exerciseIndex];
   if (!exercise || suggestion.reason === 'deload') return null;
@@ -65,17 +74,20 @@ export function findSuggestionTarget({
   });
   const [nextExercise] = matches;
   if (!nextExercise) return null;
-  // Later percentages stay, so that they keep following the climber's tests.
-  if (nextExercise.loadPercent !== undefined)
-    return { nextExercise, exerciseIds: [nextExercise.id] };
+  const resolution = resolveLoad(nextExercise, grips, context);
+  const plannedKg = resolution.status === 'resolved' ? resolution.addedKg : null;
   // Missed reps never lead to more than the plan already asks for.
   const hasMissedReps = MISSED_REP_REASONS.includes(suggestion.reason);
-  if (hasMissedReps && suggestion.addedKg > nextExercise.addedKg) return null;
+  if (hasMissedReps && plannedKg !== null && suggestion.addedKg > plannedKg) return null;
+  // Later percentages stay, so that they keep following the climber's tests.
+  if (nextExercise.loadPercent !== undefined) {
+    return { nextExercise, plannedKg, exerciseIds: [nextExercise.id] };
+  }
   const exerciseIds = matches
     .filter((match) => match.loadPercent === undefined)
     .filter((match) => isSameLoad(match.addedKg, nextExercise.addedKg))
     .map((match) => match.id);
-  return { nextExercise, exerciseIds };
+  return { nextExercise, plannedKg, exerciseIds };
 }
 
 export type PlannedLoad = Pick<Exercise, 'addedKg' | 'loadPercent'>;

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { buildExercise, createTestId } from '../../test/builders';
 import { convertFromKg, convertToKg } from '../common';
 import { isRetestDue } from './max-tests';
-import { resolveLoad } from './resolve-load';
+import { resolveLoad, suggestUntestedLoadKg } from './resolve-load';
 
 const EDGE = { number: 10, type: 'edge', depthMm: 20, fingerCount: 4 };
 
@@ -82,6 +82,19 @@ describe('resolveLoad', () => {
     expect(resolve({ loadPercent: 80 }, { grip }).status).toBe('untestable');
   });
 
+  it('does not apply a half-crimp test to a two-finger pocket of the same depth', () => {
+    const grip = { ...EDGE, type: 'pocket', fingerCount: 2 };
+    expect(resolve({ loadPercent: 80 }, { grip }).status).toBe('untestable');
+  });
+
+  it('applies a two-finger test to a two-finger pocket', () => {
+    const grip = { ...EDGE, type: 'pocket', fingerCount: 2 };
+    const tests = [buildTest({ gripPosition: 'middleTwo' })];
+    expect(resolve({ loadPercent: 80, gripPosition: 'middleTwo' }, { grip, tests }).addedKg).toBe(
+      10,
+    );
+  });
+
   it('asks for a missing body weight', () => {
     expect(resolve({ loadPercent: 80 }, { bodyWeightKg: null }).status).toBe('bodyWeightMissing');
   });
@@ -92,6 +105,19 @@ describe('resolveLoad', () => {
 
   it('keeps the planned load of an exercise without a percentage', () => {
     expect(resolve({ addedKg: 7 })).toEqual({ status: 'resolved', addedKg: 7 });
+  });
+});
+
+describe('suggestUntestedLoadKg', () => {
+  it.each([
+    { handMode: 'alternating', movement: 'hang', expectedKg: -40 },
+    { handMode: 'both', movement: 'hang', expectedKg: 0 },
+    { handMode: 'left', movement: 'lift', expectedKg: 0 },
+  ])('offers $expectedKg kg for $handMode $movement at 80 kg', ({ expectedKg, ...fields }) => {
+    const context = { tests: [], bodyWeightKg: 80, smallestWeightKg: 1.25 };
+    expect(suggestUntestedLoadKg(buildExercise({ addedKg: 0, ...fields }), context)).toBe(
+      expectedKg,
+    );
   });
 });
 

@@ -1,6 +1,6 @@
-import type { Exercise, Hand } from '../plans';
+import type { Exercise, GripPosition, Hand } from '../plans';
 import { listExerciseHands, listLoadedGrips } from '../progress';
-import { type ExerciseGrips, getAddedKgRange } from '../workouts';
+import { clampAddedKg, type ExerciseGrips, getAddedKgRange } from '../workouts';
 import { roundDownToIncrement } from './load-increments';
 import {
   calculateMaxLoadKg,
@@ -10,6 +10,14 @@ import {
 } from './max-tests';
 import type { MaxTest } from './measurements';
 
+const FINGER_COUNTS: Partial<Record<GripPosition, number>> = {
+  openHand: 4,
+  halfCrimp: 4,
+  fullCrimp: 4,
+  threeFingerDrag: 3,
+};
+const NOMINAL_BODY_WEIGHT_KG = 70;
+
 export interface LoadContext {
   tests: readonly MaxTest[];
   bodyWeightKg: number | null;
@@ -18,7 +26,10 @@ export interface LoadContext {
 
 export type LoadResolution =
   | { status: 'resolved'; addedKg: number }
-  /** No test can match: the depth or the grip position is unknown, or the depths differ. */
+  /**
+   * No test can match: the depth or the grip position is unknown, the depths differ, or a grip
+   * takes fewer fingers than the grip position uses.
+   */
   | { status: 'untestable' }
   | { status: 'testMissing'; conditions: TestConditions }
   | { status: 'bodyWeightMissing' }
@@ -30,10 +41,12 @@ function findTestConditions(
   grips: ExerciseGrips,
   hand: Hand,
 ): TestConditions | null {
-  const [depthMm, otherDepthMm = depthMm] = listLoadedGrips(grips, hand).map(
-    (grip) => grip.depthMm,
-  );
+  const loadedGrips = listLoadedGrips(grips, hand);
+  const [depthMm, otherDepthMm = depthMm] = loadedGrips.map((grip) => grip.depthMm);
   if (!depthMm || depthMm !== otherDepthMm || !gripPosition) return null;
+  // A four-finger maximum must not set the load of a two-finger pocket of the same depth.
+  const fingerCount = FINGER_COUNTS[gripPosition] ?? 0;
+  if (loadedGrips.some((grip) => (grip.fingerCount ?? 4) < fingerCount)) return null;
   return { depthMm, gripPosition, movement, hand };
 }
 
@@ -68,4 +81,18 @@ export function resolveLoad(
   const addedKg = roundDownToIncrement(exactAddedKg, smallestWeightKg);
   const { min, max } = getAddedKgRange(exercise);
   return { status: addedKg < min || addedKg > max ? 'outOfRange' : 'resolved', addedKg };
+}
+
+/**
+ * Returns the added weight to offer for a percentage that no test resolves. One arm starts with
+ * half the body weight taken off, because 0 kg would put all of it on that hand.
+ */
+export function suggestUntestedLoadKg(
+  exercise: Exercise,
+  { bodyWeightKg, smallestWeightKg }: LoadContext,
+): number {
+  const isOneArm = (exercise.handMode ?? 'both') !== 'both' && exercise.movement !== 'lift';
+  if (!isOneArm) return exercise.addedKg;
+  const assistedKg = -(bodyWeightKg ?? NOMINAL_BODY_WEIGHT_KG) / 2;
+  return clampAddedKg(exercise, roundDownToIncrement(assistedKg, smallestWeightKg));
 }

@@ -148,6 +148,14 @@ function calculateNextLoadKg(
   return nextKg === currentKg ? undefined : nextKg;
 }
 
+/** True if a hand held every attempt, so that its result is only a lower bound. */
+export function hasEndedBelowMaximum(workout: WorkoutDraft): boolean {
+  return workout.exercises.some(
+    ({ exercise, sets }) =>
+      !exercise.isWarmUp && sets.length > 0 && sets.every((set) => set.repsDone > 0),
+  );
+}
+
 export type MaxTestResult = Omit<RecordInput<MaxTest>, 'id' | 'bodyWeightKg'>;
 
 /** Returns the heaviest attempt held in the log of a max-hang test, for each hand that held one. */

@@ -62,6 +62,8 @@ export async function readBreakAdvice(
       exercises,
       exerciseIndex,
       remainingSessions,
+      grips: load.grips,
+      context,
     });
     return target ? [{ load, suggestion, target }] : [];
   });

@@ -6,6 +6,7 @@ import {
   type LoadContext,
   type LoadResolution,
   resolveLoad,
+  suggestUntestedLoadKg,
   type WeightUnit,
 } from '@hangboard/core';
 
@@ -30,6 +31,8 @@ export interface ExerciseLoad {
   grips: ExerciseGrips;
   resolution: LoadResolution;
   lastResult: LastResult | null;
+  /** The load to offer when neither a test nor an earlier workout gives one. */
+  untestedKg: number;
 }
 
 export interface ExerciseLoads {
@@ -61,16 +64,22 @@ export async function readExerciseLoads(
       const grips = findExerciseGrips(exercise, board?.grips ?? []);
       const resolution = resolveLoad(exercise, grips, context);
       const lastResult = await findLastResult(reader, exercise, grips);
-      return { exercise, grips, resolution, lastResult };
+      const untestedKg = suggestUntestedLoadKg(exercise, context);
+      return { exercise, grips, resolution, lastResult, untestedKg };
     }),
   );
   return { context, loads };
 }
 
-/** Returns the resolved load, or else the last load at the same percentage, or else the plan's. */
-export function getInitialAddedKg({ exercise, resolution, lastResult }: ExerciseLoad): number {
+/** Returns the resolved load, or else the last load at the same percentage, or else a safe one. */
+export function getInitialAddedKg({
+  exercise,
+  resolution,
+  lastResult,
+  untestedKg,
+}: ExerciseLoad): number {
   if (resolution.status === 'resolved') return resolution.addedKg;
   if (resolution.status === 'outOfRange') return clampAddedKg(exercise, resolution.addedKg);
   const isSamePercent = lastResult?.exercise.loadPercent === exercise.loadPercent;
-  return (isSamePercent ? lastResult?.sets.at(-1)?.addedKg : undefined) ?? exercise.addedKg;
+  return (isSamePercent ? lastResult?.sets.at(-1)?.addedKg : undefined) ?? untestedKg;
 }

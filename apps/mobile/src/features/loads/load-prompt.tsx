@@ -113,9 +113,9 @@ export function LoadPrompt({
         onSubmit={onResolved}
         onCancel={onCancel}
         onEnterMaximum={setEnteredConditions}
-        onTakeTest={(conditions) => {
+        onTakeTest={(conditions, gripId) => {
           onCancel();
-          openMaxTest(conditions, boardId);
+          openMaxTest(conditions, boardId && gripId ? { boardId, gripId } : undefined);
         }}
       />
     );

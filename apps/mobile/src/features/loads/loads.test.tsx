@@ -7,6 +7,7 @@ import {
 import { screen } from '@testing-library/react-native';
 
 import { press, renderApp, restartApp, typeText } from '../../../test/render-app';
+import { getGripPair } from '../../../test/workout-seed';
 import { listRecords } from '../../database/record-store';
 import { readCheckpoint } from '../runner/runner-repository';
 
@@ -53,6 +54,19 @@ describe('a session in percentages', () => {
     await press('Start with these loads');
 
     expect(await readStartedLoadsKg(database)).toEqual([10]);
+  });
+
+  it("opens the guided test on the exercise's pocket", async () => {
+    const planRecords = buildActivePlanRecords({
+      loadPercent: 80,
+      gripPosition: 'middleTwo',
+      ...getGripPair(7),
+    });
+    await startSession([], planRecords);
+
+    await press('Take the test');
+
+    expect(screen.getByText(/^Grip 7 · /)).toBeOnTheScreen();
   });
 
   it('explains a load beyond the limits', async () => {

@@ -18,13 +18,26 @@ interface MissingLoadsSheetProps {
   loads: readonly ExerciseLoad[];
   onSubmit: (exercises: Exercise[]) => void;
   onCancel: () => void;
-  onTakeTest: (conditions: TestConditions) => void;
+  onTakeTest: (conditions: TestConditions, gripId: string | null) => void;
   onEnterMaximum: (conditions: TestConditions) => void;
+}
+
+/** The guided test covers hangs and lifts; the maximum of another movement can only be entered. */
+const GUIDED_MOVEMENTS: readonly TestConditions['movement'][] = ['hang', 'lift'];
+
+function listMissingTests({
+  exercise,
+  resolution,
+}: ExerciseLoad): { conditions: TestConditions; gripId: string | null }[] {
+  if (resolution.status !== 'testMissing') return [];
+  const { conditions } = resolution;
+  const gripId = conditions.hand === 'right' ? exercise.rightGripId : exercise.leftGripId;
+  return [{ conditions, gripId }];
 }
 
 function explainLoad({ resolution }: ExerciseLoad, formatters: Formatters): string | undefined {
   if (resolution.status === 'untestable') {
-    return 'No test can match, because the depth or grip position is not set.';
+    return 'No test can match. In your plan, give this exercise a grip of known depth and a grip position that fits it.';
   }
   if (resolution.status === 'outOfRange') {
     const load = formatters.formatAddedWeight(resolution.addedKg);
@@ -44,9 +57,7 @@ export function MissingLoadsSheet({
   const formatters = useFormatters();
   const [typedKgById, setTypedKgById] = useState<Record<string, number>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [missingConditions] = loads.flatMap(({ resolution }) =>
-    resolution.status === 'testMissing' ? [resolution.conditions] : [],
-  );
+  const [missingTest] = loads.flatMap(listMissingTests);
 
   const getAddedKg = (load: ExerciseLoad): number =>
     typedKgById[load.exercise.id] ?? getInitialAddedKg(load);
@@ -66,24 +77,26 @@ export function MissingLoadsSheet({
       onDismiss={onCancel}
       footer={<Button label="Start with these loads" onPress={submitLoads} />}
     >
-      {missingConditions && (
+      {missingTest && (
         <Banner
           tone="warning"
           icon={Gauge}
           title="This session works from your maximum"
-          message={`You have no test yet for ${formatTestConditions(missingConditions)}. Add one, or set today's loads below.`}
+          message={`You have no test yet for ${formatTestConditions(missingTest.conditions)}. Add one, or set today's loads below.`}
         >
-          <Button
-            variant="link"
-            size="small"
-            label="Take the test"
-            onPress={() => onTakeTest(missingConditions)}
-          />
+          {GUIDED_MOVEMENTS.includes(missingTest.conditions.movement) && (
+            <Button
+              variant="link"
+              size="small"
+              label="Take the test"
+              onPress={() => onTakeTest(missingTest.conditions, missingTest.gripId)}
+            />
+          )}
           <Button
             variant="link"
             size="small"
             label="Enter my maximum"
-            onPress={() => onEnterMaximum(missingConditions)}
+            onPress={() => onEnterMaximum(missingTest.conditions)}
           />
         </Banner>
       )}

@@ -16,6 +16,7 @@ import { StyleSheet } from 'react-native';
 
 import { useDatabaseQuery } from '../../database/database-hooks';
 import { Button } from '../../ui/button';
+import type { Formatters } from '../../ui/formatters';
 import { Column, Row } from '../../ui/layout';
 import { RowGroup } from '../../ui/row-group';
 import { Text } from '../../ui/text';
@@ -24,6 +25,7 @@ import { SPACING } from '../../ui/tokens';
 import { useFormatters } from '../../ui/use-formatters';
 import { formatExerciseTitle } from '../exercises/exercise-labels';
 import { formatLoad } from '../progress/series-labels';
+import { useMaxTests } from './load-queries';
 import { listRemainingSessions } from './planned-load-repository';
 import { useSmallestWeightKg } from './smallest-weight';
 import { formatSuggestionReason, formatSuggestionTitle } from './suggestion-text';
@@ -38,6 +40,18 @@ interface SuggestionRowProps {
   onApply: (target: SuggestionTarget) => void;
 }
 
+/** Returns "+10 kg", "80 % of max (+10 kg)", or "80 % of max" without a matching test. */
+function formatPlannedLoad(
+  { nextExercise, plannedKg }: SuggestionTarget,
+  formatters: Formatters,
+): string {
+  const { loadPercent, addedKg } = nextExercise;
+  const load = formatLoad(nextExercise, plannedKg ?? addedKg, formatters);
+  if (loadPercent === undefined) return load;
+  const percentage = `${formatters.formatNumber(loadPercent)} % of max`;
+  return plannedKg === null ? percentage : `${percentage} (${load})`;
+}
+
 function SuggestionRow({ result, suggestion, target, onApply }: SuggestionRowProps): ReactNode {
   const colors = useColors();
   const formatters = useFormatters();
@@ -46,15 +60,8 @@ function SuggestionRow({ result, suggestion, target, onApply }: SuggestionRowPro
   const name = formatExerciseTitle(exercise, result);
   const title = formatSuggestionTitle(suggestion, exercise, formatters);
 
-  const nextExercise = target?.nextExercise ?? exercise;
-  const { loadPercent } = nextExercise;
-  // A percentage has no load until it starts, so today's load stands in for it.
-  const plannedKg = loadPercent === undefined ? nextExercise.addedKg : exercise.addedKg;
-  const isPlanned = isSameLoad(plannedKg, suggestion.addedKg);
-  const plannedLoad =
-    loadPercent === undefined
-      ? formatLoad(exercise, plannedKg, formatters)
-      : `${loadPercent} % of max`;
+  // Without a test, the load prompt offers today's load again.
+  const isPlanned = isSameLoad(target?.plannedKg ?? exercise.addedKg, suggestion.addedKg);
 
   return (
     <Row gap="md" align="flex-start" style={styles.row}>
@@ -64,7 +71,7 @@ function SuggestionRow({ result, suggestion, target, onApply }: SuggestionRowPro
         <Text variant="caption">{name}</Text>
         <Text variant="caption" color="textMuted">
           {formatSuggestionReason(suggestion, calculateSetTotals(result.sets))}
-          {target && !isPlanned && ` Your plan says ${plannedLoad}.`}
+          {target && !isPlanned && ` Your plan says ${formatPlannedLoad(target, formatters)}.`}
         </Text>
         {target && isPlanned && suggestion.action !== 'hold' && (
           <Text variant="captionStrong" color="success">
@@ -89,6 +96,8 @@ function SuggestionRow({ result, suggestion, target, onApply }: SuggestionRowPro
 export function NextTimeSuggestions({ workout }: { workout: WorkoutDraft }): ReactNode {
   const { planId, sessionId } = workout;
   const smallestWeightKg = useSmallestWeightKg();
+  const { data: tests = [] } = useMaxTests();
+  const context = { tests, bodyWeightKg: workout.bodyWeightKg, smallestWeightKg };
   const applyLoads = useApplyLoads();
   const { data: sessions = [] } = useDatabaseQuery({
     queryKey: ['remainingSessions', planId],
@@ -106,7 +115,14 @@ export function NextTimeSuggestions({ workout }: { workout: WorkoutDraft }): Rea
         key={exerciseIndex}
         result={result}
         suggestion={suggestion}
-        target={findSuggestionTarget({ suggestion, exercises, exerciseIndex, remainingSessions })}
+        target={findSuggestionTarget({
+          suggestion,
+          exercises,
+          exerciseIndex,
+          remainingSessions,
+          grips: result,
+          context,
+        })}
         onApply={(target) => planId !== null && applyLoads(planId, [{ suggestion, target }])}
       />
     );

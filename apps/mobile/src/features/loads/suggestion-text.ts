@@ -31,7 +31,8 @@ export function formatSuggestionReason(
     heldToFailure: 'Progress here comes from hanging longer.',
     feetDown: 'With your feet down, go by feel.',
     bodyWeightMissing: 'Add your body weight to see whether you can go up.',
-    incrementTooLarge: 'Your smallest weight would add over 2.5 % in one jump.',
+    incrementTooLarge:
+      'Your smallest weight would add over 2.5 %, so set a smaller one in Settings if you have it.',
     loadAtLimit: 'This is the most the app can log, so try a smaller edge.',
     longBreak: 'Tendons lose their tolerance during a break.',
   };

@@ -1,5 +1,6 @@
 import {
   calculateTotalLoadKg,
+  hasEndedBelowMaximum,
   listMaxTestResults,
   type MaxTestResult,
   type WorkoutDraft,
@@ -49,5 +50,17 @@ export function MaxTestResults({ workout }: { workout: WorkoutDraft }): ReactNod
       />
     );
   }
-  return results.map((result) => <MaxTestResultCard key={result.hand} result={result} />);
+  return (
+    <>
+      {results.map((result) => (
+        <MaxTestResultCard key={result.hand} result={result} />
+      ))}
+      {hasEndedBelowMaximum(workout) && (
+        <Banner
+          title="You may have more in you"
+          message="The test ended before you came off, so your loads may be light. Retest when you are rested, with a heavier first attempt."
+        />
+      )}
+    </>
+  );
 }

@@ -38,6 +38,15 @@ describe('the guided max-hang test', () => {
     ]);
   });
 
+  it('says that the result may be low when no attempt failed', async () => {
+    await startTest();
+    await runUntilQuestion();
+    await press('Held it, with more to give');
+    await press('End');
+    await press('End workout');
+    expect(screen.getByText('You may have more in you')).toBeOnTheScreen();
+  });
+
   it('stores no result when no attempt was held', async () => {
     const { database } = await startTest();
     await runUntilQuestion();

@@ -23,7 +23,7 @@ const conditionParametersSchema = maxTestSchema
 
 /** Sets up a guided test, starting from the route's conditions or else those of the last test. */
 export function MaxTestScreen(): ReactNode {
-  const parameters = useLocalSearchParams<{ boardId?: string }>();
+  const parameters = useLocalSearchParams<{ boardId?: string; gripId?: string }>();
   const requestedBoardQuery = useBoard(parameters.boardId);
   const defaultBoardQuery = useDefaultBoard();
   const bodyWeightQuery = useBodyWeight();
@@ -48,6 +48,7 @@ export function MaxTestScreen(): ReactNode {
       key={board.id}
       board={board}
       tests={tests}
+      initialGripId={parameters.gripId}
       bodyWeightKg={bodyWeightQuery.data}
       initialConditions={
         conditionParametersSchema.safeParse(parameters).data ?? tests[0] ?? STANDARD_CONDITIONS

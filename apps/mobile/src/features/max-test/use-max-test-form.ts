@@ -26,6 +26,8 @@ export interface MaxTestFormInput {
   tests: readonly MaxTest[];
   bodyWeightKg: number | null;
   initialConditions: TestConditions;
+  /** Undefined selects the edge nearest to the depth of `initialConditions`. */
+  initialGripId: string | undefined;
 }
 
 interface MaxTestValues {
@@ -55,7 +57,7 @@ export function useMaxTestForm(input: MaxTestFormInput): MaxTestFormState {
   const incrementKg = useSmallestWeightKg();
   const startWorkout = useStartWorkout();
   const [values, setValues] = useState<MaxTestValues>(() => ({
-    gripId: findTestGrip(board.grips, initialConditions.depthMm)?.id,
+    gripId: input.initialGripId ?? findTestGrip(board.grips, initialConditions.depthMm)?.id,
     gripPosition: initialConditions.gripPosition,
     movement: initialConditions.movement === 'lift' ? 'lift' : 'hang',
     isPerHand: initialConditions.hand !== 'both',

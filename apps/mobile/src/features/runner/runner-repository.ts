@@ -1,10 +1,4 @@
-import {
-  createDeterministicId,
-  listMaxTestResults,
-  type RunnerCheckpoint,
-  runnerCheckpointSchema,
-  type WorkoutDraft,
-} from '@hangboard/core';
+import { type RunnerCheckpoint, runnerCheckpointSchema, type WorkoutDraft } from '@hangboard/core';
 
 import type { DatabaseReader, Transaction } from '../../database/database';
 import {
@@ -13,7 +7,7 @@ import {
   readLocalValue,
   writeLocalValue,
 } from '../../database/local-values';
-import { saveMaxTest } from '../loads/max-test-repository';
+import { saveLoggedMaxTests } from '../loads/max-test-repository';
 import { saveWorkout } from '../workouts/workout-repository';
 
 const CHECKPOINT: LocalValue<RunnerCheckpoint> = {
@@ -53,11 +47,7 @@ export async function saveFinishedWorkout(
   transaction: Transaction,
   workout: WorkoutDraft,
 ): Promise<void> {
-  const { bodyWeightKg } = await saveWorkout(transaction, workout);
-  for (const result of workout.isMaxTest ? listMaxTestResults(workout) : []) {
-    if (bodyWeightKg === null) throw new Error('A max test requires bodyWeightKg, received null');
-    const id = createDeterministicId('maxTest', workout.id, result.hand);
-    await saveMaxTest(transaction, { ...result, id, bodyWeightKg });
-  }
+  const savedWorkout = await saveWorkout(transaction, workout);
+  if (savedWorkout.isMaxTest) await saveLoggedMaxTests(transaction, savedWorkout);
   await clearCheckpoint(transaction);
 }

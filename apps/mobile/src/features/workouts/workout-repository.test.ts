@@ -1,4 +1,4 @@
-import { convertToEpochDay, TRAIN_HABIT_ID } from '@hangboard/core';
+import { convertToEpochDay, correctWorkoutSet, TRAIN_HABIT_ID } from '@hangboard/core';
 import {
   buildActivePlanRecords,
   buildEdgeExercise,
@@ -8,11 +8,12 @@ import {
 
 import { createTestServices } from '../../../test/create-test-services';
 import type { Database } from '../../database/database';
-import { deleteRecord, findRecord, saveRecord } from '../../database/record-store';
+import { deleteRecord, findRecord, listRecords, saveRecord } from '../../database/record-store';
 import { workoutSets } from '../../database/workout-tables';
 import { listCheckInDays, removeCheckIn } from '../habits/habit-repository';
 import { saveBodyWeight } from '../loads/body-weight-repository';
 import { savePlannedLoads } from '../loads/planned-load-repository';
+import { saveFinishedWorkout } from '../runner/runner-repository';
 import { createPastWorkout } from './past-workouts';
 import { findLastResult, saveEditedWorkout, saveWorkout } from './workout-repository';
 
@@ -158,5 +159,38 @@ describe('findLastResult', () => {
     const result = await findLastResult(database, buildEdgeExercise(), workout.exercises[0]);
 
     expect(result).toMatchObject({ date: MONDAY, sets: [{ addedKg: 5 }, { addedKg: 5 }] });
+  });
+});
+
+describe('correcting a logged max-hang test', () => {
+  const FIRST_SET = { exerciseIndex: 0, entryIndex: 0 };
+
+  async function saveTest() {
+    const attempt = { addedKg: 40, sets: 1, reps: 1 };
+    const draft = { ...buildEdgeWorkout(MONDAY, attempt), isMaxTest: true, bodyWeightKg: 70 };
+    await database.write((transaction) => saveFinishedWorkout(transaction, draft));
+    return draft;
+  }
+
+  it('changes the stored maximum', async () => {
+    await saveEdited(correctWorkoutSet(await saveTest(), FIRST_SET, { addedKg: 4 }));
+
+    expect(await listRecords(database, 'maxTests')).toMatchObject([{ addedKg: 4 }]);
+  });
+
+  it('deletes the maximum when no attempt is left held', async () => {
+    await saveEdited(correctWorkoutSet(await saveTest(), FIRST_SET, { repsDone: 0 }));
+
+    expect(await listRecords(database, 'maxTests')).toEqual([]);
+  });
+
+  it('does not bring back a maximum that was deleted', async () => {
+    const draft = await saveTest();
+    const [{ id }] = await listRecords(database, 'maxTests');
+    await database.write((transaction) => deleteRecord(transaction, 'maxTests', id));
+
+    await saveEdited({ ...draft, note: 'Humid' });
+
+    expect(await listRecords(database, 'maxTests')).toEqual([]);
   });
 });

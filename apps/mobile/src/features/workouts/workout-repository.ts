@@ -16,6 +16,7 @@ import { findRecord, saveRecord } from '../../database/record-store';
 import { workouts, workoutSets } from '../../database/workout-tables';
 import { checkInTrainHabit, removeCheckIn } from '../habits/habit-repository';
 import { findBodyWeightKg } from '../loads/body-weight-repository';
+import { correctLoggedMaxTests } from '../loads/max-test-repository';
 
 interface LoggedWorkoutSession {
   workoutId: string;
@@ -48,7 +49,8 @@ export async function saveEditedWorkout(
   { draft, canCheckIn }: { draft: WorkoutDraft; canCheckIn: boolean },
 ): Promise<void> {
   const previousDate = (await findRecord(transaction, 'workouts', draft.id))?.date;
-  await storeWorkout(transaction, draft);
+  const workout = await storeWorkout(transaction, draft);
+  if (workout.isMaxTest) await correctLoggedMaxTests(transaction, workout);
   if (!canCheckIn || previousDate === draft.date) return;
 
   await checkInTrainHabit(transaction, draft.date);

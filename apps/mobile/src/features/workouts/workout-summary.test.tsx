@@ -1,4 +1,9 @@
-import { buildActivePlanRecords, buildBodyWeight, buildEdgeWorkout } from '@hangboard/core/testing';
+import {
+  buildActivePlanRecords,
+  buildBodyWeight,
+  buildEdgeWorkout,
+  buildMaxTest,
+} from '@hangboard/core/testing';
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, flushUpdates, press, renderApp, typeText } from '../../../test/render-app';
@@ -71,6 +76,14 @@ describe('Summary', () => {
     await press(/^Apply/);
 
     expect(await readNextPlannedKg(database)).toBe(11.25);
+  });
+
+  it('offers to keep a load that is above the percentage of the next session', async () => {
+    const planRecords = buildActivePlanRecords({ addedKg: 15 });
+    planRecords.plans[0].sessions[1].exercises[0].loadPercent = 80;
+    await finishSession({ ...planRecords, maxTests: [buildMaxTest('2027-01-04')] });
+
+    expect(screen.getByText(/Your plan says 80 % of max \(\+10 kg\)\.$/)).toBeOnTheScreen();
   });
 
   it('undoes an applied suggestion', async () => {

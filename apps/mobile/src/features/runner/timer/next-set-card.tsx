@@ -54,7 +54,7 @@ export function NextSetCard({ hang, isCompact }: { hang: Phase; isCompact: boole
   // A typed value outside the limits shows with its error and never reaches the log.
   const [invalidKg, setInvalidKg] = useState<number | null>(null);
   const setLabel = isMaxTestAttempt(program.session, hang)
-    ? `Attempt ${hang.setIndex + 1} of at most ${MAX_TEST_ATTEMPT_COUNT}`
+    ? `Attempt ${hang.setIndex + 1} of up to ${MAX_TEST_ATTEMPT_COUNT}`
     : `Set ${hang.setIndex + 1} of ${exercise.sets}`;
 
   function changeWeight(weightKg: number): void {

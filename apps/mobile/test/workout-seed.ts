@@ -2,7 +2,7 @@ import { findBuiltInBoard, INITIAL_BOARD_ID } from '@hangboard/boards';
 import { ACTIVE_PLAN_RECORD_ID, type Exercise, findGripPair, type GripPair } from '@hangboard/core';
 import { buildPlan, buildSession } from '@hangboard/core/testing';
 
-import type { Seed } from '../../apps/mobile/dev/seed-app';
+import type { Seed } from '../dev/seed-app';
 
 /** Returns the ids of the grips with `gripNumber` on the Beastmaker 1000. */
 export function getGripPair(gripNumber: number): GripPair {
