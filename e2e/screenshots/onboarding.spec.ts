@@ -8,6 +8,11 @@ test('onboarding', async ({ page }) => {
   await expect(page.getByText('Train on your own board')).toBeVisible();
   await captureScreen(page, 'onboarding-1-board');
 
+  await page.getByRole('button', { name: 'Sign in or restore' }).click();
+  await expect(page.getByText('Welcome back')).toBeVisible();
+  await captureScreen(page, 'onboarding-returning');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
   await page.getByRole('button', { name: 'Next' }).click();
   await captureScreen(page, 'onboarding-2-plan');
 

@@ -31,10 +31,15 @@ const CARDS = [
 
 interface IntroductionCardsProps {
   onContinue: () => void;
+  onRestore: () => void;
   onSkip: () => void;
 }
 
-export function IntroductionCards({ onContinue, onSkip }: IntroductionCardsProps): ReactNode {
+export function IntroductionCards({
+  onContinue,
+  onRestore,
+  onSkip,
+}: IntroductionCardsProps): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const pagerRef = useRef<ScrollView>(null);
@@ -56,7 +61,14 @@ export function IntroductionCards({ onContinue, onSkip }: IntroductionCardsProps
     <Screen
       isScrollable={false}
       header={
-        <Row justify="flex-end" style={styles.header}>
+        <Row gap="lg" justify="space-between" style={styles.header}>
+          <Button
+            variant="link"
+            size="small"
+            label="Sign in or restore"
+            onPress={onRestore}
+            style={styles.restoreButton}
+          />
           <Button variant="link" size="small" label="Skip" onPress={onSkip} />
         </Row>
       }
@@ -105,6 +117,7 @@ export function IntroductionCards({ onContinue, onSkip }: IntroductionCardsProps
 
 const useStyles = createThemedStyles((colors) => ({
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+  restoreButton: { flexShrink: 1 },
   card: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp, restartApp } from '../../../test/render-app';
+import { FAKE_SIGN_IN_CODE } from '../../../dev/fakes/fake-api-service';
+import { press, renderApp, restartApp, typeText } from '../../../test/render-app';
 import { readDefaultBoard } from '../boards/board-queries';
 
 const NEW_INSTALL = { settings: { isOnboarded: false } };
@@ -29,6 +30,27 @@ describe('Onboarding', () => {
     await press('Continue');
 
     expect(await readDefaultBoard(database)).toMatchObject({ name: '2000' });
+  });
+
+  it('ends when a returning user signs in', async () => {
+    await renderApp(NEW_INSTALL);
+
+    await press('Sign in or restore');
+    await press('Sign in');
+    await typeText('Email address', 'climber@example.com');
+    await press('Email me a code');
+    await typeText('Sign-in code', FAKE_SIGN_IN_CODE);
+
+    expect(await screen.findByText('No plan yet')).toBeOnTheScreen();
+  });
+
+  it('leads a returning user to the restore of a backup', async () => {
+    await renderApp(NEW_INSTALL);
+
+    await press('Sign in or restore');
+    await press('Restore a backup');
+
+    expect(screen).toHavePathname('/restore');
   });
 
   it('does not return after it was skipped', async () => {
