@@ -168,6 +168,16 @@ describe('POST /entitlement', () => {
     expect((await postProofs(client, ...Array(11).fill(proof))).statusCode).toBe(400);
   });
 
+  it('counts the proofs of one IPv6 network together', async () => {
+    const client = (await createTestServer()).createClient();
+    const postFrom = (remoteAddress, proofs) =>
+      client.request({ method: 'POST', url: '/entitlement', remoteAddress, body: { proofs } });
+    for (let host = 1; host <= 6; host++)
+      await postFrom(`2001:db8::${host}`, Array(10).fill(proof));
+
+    expect((await postFrom('2001:db8::7', [proof])).statusCode).toBe(429);
+  });
+
   it('refuses more than 60 proofs a minute from one IP address', async () => {
     const client = (await createTestServer()).createClient();
     await Promise.all(Array.from({ length: 60 }, () => postProofs(client, proof)));

@@ -8,13 +8,13 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { BEARER_SECURITY, createAuthentication } from '../accounts/authentication';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
-import { createLocalRateLimiter } from '../http/rate-limit';
+import { createLocalRateLimiter, getClientKey } from '../http/rate-limit';
 import { applyNotification, checkEntitlement } from './entitlements';
 import { InvalidNotificationError, StoreUnavailableError } from './store-verifier';
 import { NOTIFICATION_PATHS } from './store-verifiers';
 
 /** Each proof costs a request from the store's API quota. */
-const PROOF_RATE_LIMIT = { name: 'purchase proofs per IP address', maxCount: 60, windowSec: 60 };
+const PROOF_RATE_LIMIT = { name: 'purchase proofs per client', maxCount: 60, windowSec: 60 };
 
 export const purchaseRoutes: FastifyPluginCallbackZod<Dependencies> = (app, dependencies, done) => {
   const { allowAnonymous } = createAuthentication(dependencies.database);
@@ -42,9 +42,10 @@ export const purchaseRoutes: FastifyPluginCallbackZod<Dependencies> = (app, depe
         response: { 200: entitlementResponseSchema },
       },
     },
-    async ({ body: { proofs }, accountId, ip }) => {
-      await Promise.all(proofs.map(() => proofLimiter.consume(ip)));
-      return checkEntitlement(dependencies, proofs, accountId);
+    async (request) => {
+      const { proofs } = request.body;
+      await Promise.all(proofs.map(() => proofLimiter.consume(getClientKey(request))));
+      return checkEntitlement(dependencies, proofs, request.accountId);
     },
   );
 

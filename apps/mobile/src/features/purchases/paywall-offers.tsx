@@ -16,6 +16,7 @@ import { OfferCard } from './offer-card';
 import { formatBuyLabel } from './offer-labels';
 import { PaywallBenefits } from './paywall-benefits';
 import { PaywallHero } from './paywall-hero';
+import { PurchaseNoticeBanner } from './purchase-notice-banner';
 import { usePurchaseActions } from './use-purchase-actions';
 
 const TIER_ORDER: PaidTier[] = ['yearly', 'weekly', 'lifetime'];
@@ -75,7 +76,7 @@ export function PaywallOffers({ currentTier }: PaywallOffersProps): ReactNode {
       footer={footer}
       scrollRef={scrollRef}
     >
-      {notice ? <Banner {...notice} /> : <PaywallHero />}
+      {notice ? <PurchaseNoticeBanner notice={notice} /> : <PaywallHero />}
       <Text variant="display">{currentTier ? 'Change your plan' : 'You hang. We count.'}</Text>
       <PaywallBenefits />
       {isLoading && <LoadingState message="Loading prices" />}

@@ -1,8 +1,10 @@
 import { NO_ENTITLEMENT } from '@hangboard/core';
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, press, renderApp } from '../../../test/render-app';
+import { advanceTime, press, renderApp, typeText } from '../../../test/render-app';
 import { signIn } from '../../../test/sign-in';
+
+const LIFETIME = { tier: 'lifetime', active: true, expiresAt: null } as const;
 
 describe('Paywall', () => {
   it('shows three offers and selects the yearly one', async () => {
@@ -78,6 +80,19 @@ describe('Paywall', () => {
     await press('Restore');
 
     expect(screen.getByText('No purchase found')).toBeOnTheScreen();
+  });
+
+  it("closes after a sign-in finds the other store's purchase", async () => {
+    const { purchases } = await renderApp({ url: '/paywall' });
+    await press('Restore');
+    await press('Sign in');
+    jest.spyOn(purchases, 'getPurchases').mockResolvedValue(LIFETIME);
+
+    await typeText('Email address', 'climber@example.com');
+    await press('Email me a code');
+    await typeText('Sign-in code', '123456');
+
+    expect(screen).toHavePathname('/');
   });
 
   it('shows no offer while the launch check is pending', async () => {
@@ -161,11 +176,25 @@ describe('Purchase settings', () => {
     expect(screen.getByText('Now cancel your subscription')).toBeOnTheScreen();
   });
 
+  it('restarts a pending launch check at sign-in', async () => {
+    const services = await renderApp({
+      url: '/settings',
+      prepare: ({ purchases }) =>
+        jest
+          .spyOn(purchases, 'getPurchases')
+          .mockReturnValueOnce(new Promise(() => undefined))
+          .mockResolvedValue(LIFETIME),
+    });
+
+    await act(() => signIn(services));
+
+    expect(await screen.findByText('Lifetime')).toBeOnTheScreen();
+  });
+
   it("picks up the account's purchase at sign-in", async () => {
     const services = await renderApp({ url: '/settings' });
     await screen.findByText('Free');
-    const lifetime = { tier: 'lifetime', active: true, expiresAt: null } as const;
-    jest.spyOn(services.purchases, 'getPurchases').mockResolvedValue(lifetime);
+    jest.spyOn(services.purchases, 'getPurchases').mockResolvedValue(LIFETIME);
 
     await act(() => signIn(services));
 

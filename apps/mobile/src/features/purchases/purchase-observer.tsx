@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 
 import { useServices } from '../../services/services-context';
 import { useAccount } from '../account/use-account';
-import { useEntitlement } from './entitlement-query';
+import { ENTITLEMENT_QUERY_KEY, useEntitlement } from './entitlement-query';
 
 const RETRY_INTERVAL_MS = 60_000;
 const REFRESH_INTERVAL_MS = 6 * 3_600_000;
@@ -13,6 +14,7 @@ const REFRESH_INTERVAL_MS = 6 * 3_600_000;
  */
 export function PurchaseObserver(): ReactNode {
   const { purchases } = useServices();
+  const queryClient = useQueryClient();
   const { status, sessionId } = useAccount();
   const checkedSessionId = useRef<string | null>(undefined);
   const { refetch } = useEntitlement({
@@ -22,16 +24,22 @@ export function PurchaseObserver(): ReactNode {
     refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS),
   });
 
-  useEffect(() => purchases.subscribe(() => void refetch()), [purchases, refetch]);
+  // Without cached data, `refetch` alone would reuse a check that started before the change.
+  const restartCheck = useCallback(
+    () => void queryClient.cancelQueries({ queryKey: ENTITLEMENT_QUERY_KEY }).then(() => refetch()),
+    [queryClient, refetch],
+  );
+
+  useEffect(() => purchases.subscribe(restartCheck), [purchases, restartCheck]);
 
   useEffect(() => {
     if (status === 'loading') return;
     // The launch check already covers the first session.
     if (checkedSessionId.current !== undefined && checkedSessionId.current !== sessionId) {
-      void refetch();
+      restartCheck();
     }
     checkedSessionId.current = sessionId;
-  }, [status, sessionId, refetch]);
+  }, [status, sessionId, restartCheck]);
 
   return null;
 }

@@ -17,6 +17,7 @@ import { useFormatters } from '../../ui/use-formatters';
 import { useEntitlement } from './entitlement-query';
 import { LegalLinks } from './legal-links';
 import { TIER_LABELS } from './offer-labels';
+import { PurchaseNoticeBanner } from './purchase-notice-banner';
 import { useManageSubscription } from './use-manage-subscription';
 import { usePaidAccess } from './use-paid-access';
 import { usePurchaseActions } from './use-purchase-actions';
@@ -67,6 +68,7 @@ export function PurchaseSection(): ReactNode {
   const manageSubscription = useManageSubscription();
   const renewingStore = entitlement?.renewingStore;
   const isSubscriber = entitlement?.tier === 'weekly' || entitlement?.tier === 'yearly';
+  const isNoticeOutdated = notice?.offersSignIn && hasAccess;
 
   return (
     <>
@@ -101,7 +103,7 @@ export function PurchaseSection(): ReactNode {
           message={`You own Lifetime, so cancel the subscription in ${STORE_LABELS[renewingStore]}.`}
         />
       )}
-      {notice && <Banner {...notice} />}
+      {notice && !isNoticeOutdated && <PurchaseNoticeBanner notice={notice} />}
       <LegalLinks />
     </>
   );

@@ -7,10 +7,12 @@ import { useServices } from '../../services/services-context';
 import { useShowToast } from '../../ui/toasts';
 import { useStoreEntitlement } from './entitlement-query';
 
-interface PurchaseNotice {
+export interface PurchaseNotice {
   tone: 'info' | 'error';
   title: string;
   message: string;
+  /** The user's account may hold the purchase that the store does not know. */
+  offersSignIn?: boolean;
 }
 
 interface PurchaseActions {
@@ -46,7 +48,9 @@ const NOTICES = {
   nothingToRestore: {
     tone: 'info',
     title: 'No purchase found',
-    message: 'Use the store account that you paid with, or sign in to the account you used before.',
+    message:
+      'Use the store account that you paid with. Moving between iPhone and Android? Sign in on both phones with the same email.',
+    offersSignIn: true,
   },
 } satisfies Record<string, PurchaseNotice>;
 

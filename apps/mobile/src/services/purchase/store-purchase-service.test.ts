@@ -199,6 +199,15 @@ describe('buy', () => {
     expect(iap.requestPurchase).not.toHaveBeenCalled();
   });
 
+  it('takes no payment for a subscription while one renews in the other store', async () => {
+    const { service, server } = await setUpPhone();
+    const renewingStore = Platform.select({ ios: 'googlePlay', android: 'appStore' });
+    server.responseOverrides = { tier: 'weekly', active: true, renewingStore };
+
+    expect((await service.buy('yearly')).type).toBe('refused');
+    expect(iap.requestPurchase).not.toHaveBeenCalled();
+  });
+
   it('reports a transaction in the state pending', async () => {
     const { service, store } = await setUpPhone();
     store.paymentState = 'pending';

@@ -7,6 +7,7 @@ import {
   findProductTier,
   type PaidTier,
   type ProofResult,
+  STORE_LABELS,
   type StoreName,
 } from '@hangboard/core';
 import {
@@ -143,6 +144,13 @@ export function createStorePurchaseService({ http, tokenStore }: Dependencies): 
     const { entitlement, configuredStores, purchases } = await checkPurchases();
     if (isCoveredBy(entitlement, tier)) return { type: 'alreadyOwned', entitlement };
     if (!configuredStores.includes(DEVICE_STORE)) return { type: 'unavailable' };
+
+    // A store replaces only its own subscription, so the user would pay for both.
+    const { renewingStore } = entitlement;
+    if (tier !== 'lifetime' && renewingStore && renewingStore !== DEVICE_STORE) {
+      const message = `Your subscription renews through ${STORE_LABELS[renewingStore]}. Change or cancel it there first, so you don't pay twice.`;
+      return { type: 'refused', message };
+    }
 
     const request = await createPurchaseRequest(tier, purchases);
     try {
