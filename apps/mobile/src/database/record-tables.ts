@@ -4,6 +4,9 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 /** A literal, because SQLite cannot match a bound parameter to a partial index. */
 export const IS_UNREADABLE = sql`is_unreadable = 1`;
 
+/** For SQLite's JSON functions, which fail the whole query on one corrupt `body`. */
+export const BODY_JSON = sql`iif(json_valid(body), body, null)`;
+
 /** Every record that syncs, stored whole. The other tables of user data derive from it. */
 export const records = sqliteTable(
   'records',
@@ -36,6 +39,9 @@ export const outbox = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.collection, table.id] })],
 );
+
+/** The `collection` of a local value in `archivedRecords`, whose `id` is then its key. */
+export const LOCAL_VALUE_COLLECTION = 'localValues';
 
 /** The records of accounts that used this phone before the current one. */
 export const archivedRecords = sqliteTable(

@@ -31,6 +31,9 @@ const PULL_SCHEMA = {
   response: { 200: pullPageSchema },
 };
 
+/** `pullRecords` builds each page field by field, so the busiest route skips response validation. */
+const compilePullSerializer = (): typeof JSON.stringify => JSON.stringify;
+
 const putQuerySchema = z.object({
   baseVersion: versionSchema.optional(),
   deviceId: idSchema.optional(),
@@ -46,7 +49,10 @@ export const syncRoutes: FastifyPluginCallbackZod<Dependencies> = (app, { databa
 
   app.get(
     '/records',
-    { schema: { ...PULL_SCHEMA, summary: 'Pull a page of changes to all collections' } },
+    {
+      schema: { ...PULL_SCHEMA, summary: 'Pull a page of changes to all collections' },
+      serializerCompiler: compilePullSerializer,
+    },
     (request) => pullRecords(database, getTokenHash(request), request.query),
   );
 

@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import { workouts } from '../../../mobile/src/database/workout-tables';
 import { deleteAccount } from '../../../mobile/src/features/account/account-actions';
 import { SignInRequiredError } from '../../../mobile/src/features/account/account-state';
+import { readDraft, writeDraft } from '../../../mobile/src/features/plan-editor/draft-store';
 import { createTestEmail } from '../test-server';
 import { runInFlight, startSyncServer } from './sync-fixture';
 
@@ -19,6 +20,12 @@ async function setUpPhone() {
     return newPhone.list(collection);
   }
   return { server, email, otherEmail: createTestEmail(), phone, signInAs, listServerRecords };
+}
+
+async function saveDraft({ services }) {
+  const draft = { plan: buildPlan(), baseUpdatedAt: null };
+  await services.database.write((transaction) => writeDraft(transaction, draft));
+  return draft;
 }
 
 it('adds the records made before sign-in to the account', async () => {
@@ -72,6 +79,48 @@ it('shows no history of the previous account', async () => {
   await signInAs(otherEmail);
 
   expect(await phone.services.database.orm.$count(workouts)).toBe(0);
+});
+
+it('shows no draft of the previous account', async () => {
+  const { otherEmail, phone, signInAs } = await setUpPhone();
+  const draft = await saveDraft(phone);
+
+  await signInAs(otherEmail);
+
+  expect(await readDraft(phone.services.database, draft.plan.id)).toBeNull();
+});
+
+it('restores the drafts of an account when it returns', async () => {
+  const { email, otherEmail, phone, signInAs } = await setUpPhone();
+  const draft = await saveDraft(phone);
+  await signInAs(otherEmail);
+
+  await signInAs(email);
+
+  expect(await readDraft(phone.services.database, draft.plan.id)).toEqual(draft);
+});
+
+it('lets an account return whose archive has a corrupt row', async () => {
+  const { email, otherEmail, phone, signInAs } = await setUpPhone();
+  await phone.corruptRecord((await phone.save('workouts', buildWorkout())).id);
+  const workout = await phone.save('workouts', buildWorkout());
+  await signInAs(otherEmail);
+
+  await signInAs(email);
+
+  expect(await phone.list('workouts')).toEqual([workout]);
+});
+
+it('keeps the outbox when a full disk fails an account switch', async () => {
+  const { email, otherEmail, phone, signInAs, listServerRecords } = await setUpPhone();
+  const workout = await phone.save('workouts', buildWorkout());
+  phone.failStatements(/insert into "local_values"/);
+  await expect(signInAs(otherEmail)).rejects.toThrow();
+
+  phone.failStatements(null);
+  await phone.sync();
+
+  expect(await listServerRecords(email, 'workouts')).toEqual([workout]);
 });
 
 it('uploads the unsynced changes of an account when it returns', async () => {

@@ -77,6 +77,20 @@ describe('delivery', () => {
     expect(await b.services.database.orm.$count(workouts)).toBe(520);
   });
 
+  it.each([
+    ['a 500', () => Response.json({ code: 'internalError', message: 'Error' }, { status: 500 })],
+    ['an invalid body', () => Response.json({ results: 'stored' })],
+    ['a captive portal', () => new Response('<html>Log in to the Wi-Fi</html>')],
+  ])('uploads a workout later that met %s', async (_title, createResponse) => {
+    const { a, b } = await setUpPhones();
+    const workout = await a.save('workouts', buildWorkout());
+    await expect(a.sync(async () => createResponse())).rejects.toThrow();
+
+    await syncInOrder(a, b);
+
+    expect(await b.list('workouts')).toEqual([workout]);
+  });
+
   it('pulls a page again that could not be stored', async () => {
     const { a, b } = await setUpPhones();
     await a.save('workouts', buildWorkout());
@@ -101,6 +115,20 @@ describe('delivery', () => {
     await syncInOrder(a, b);
 
     expect(await listPlanNames(b)).toEqual(['Valid']);
+    expect(await a.readStatus()).toMatchObject({ pendingCount: 0, rejectedCount: 1 });
+  });
+
+  it.each([
+    ['workouts', buildWorkout],
+    ['boards', buildCustomBoard],
+  ])('uploads the other records beside a corrupt row of %s', async (collection, buildRecord) => {
+    const { a, b } = await setUpPhones();
+    await a.corruptRecord((await a.save(collection, buildRecord())).id);
+    const record = await a.save(collection, buildRecord());
+
+    await syncInOrder(a, b);
+
+    expect(await b.list(collection)).toEqual([record]);
     expect(await a.readStatus()).toMatchObject({ pendingCount: 0, rejectedCount: 1 });
   });
 

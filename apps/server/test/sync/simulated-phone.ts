@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AccountSession, CollectionName } from '@hangboard/core';
+import { eq } from 'drizzle-orm';
 
 import { createFakePhotoStore } from '../../../mobile/dev/fakes/fake-photo-store';
 import { createFakeTokenStore } from '../../../mobile/dev/fakes/fake-token-store';
@@ -60,6 +61,14 @@ export async function createSimulatedPhone(serverUrl: string) {
       connection = await openSqlJsConnection(connection.exportBytes());
       services.database = await openDatabase(connection, () => nowMs);
     },
+    /** Replaces the database with a copy of `source`'s, as a system backup does. */
+    async copyDatabase(source: { exportBytes: () => Uint8Array }) {
+      connection = await openSqlJsConnection(source.exportBytes());
+      services.database = await openDatabase(connection, () => nowMs);
+    },
+    exportBytes: () => connection.exportBytes(),
+    corruptRecord: (id: string) =>
+      services.database.orm.update(records).set({ body: '{"id' }).where(eq(records.id, id)),
     failStatements: (pattern: RegExp | null) => connection.failStatements(pattern),
     save: (collection: CollectionName, record: Parameters<typeof saveRecord>[2]) =>
       services.database.write((transaction) => saveRecord(transaction, collection, record)),

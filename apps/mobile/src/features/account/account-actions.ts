@@ -2,7 +2,7 @@ import type { AccountSession } from '@hangboard/core';
 
 import { clearLocalValue, readLocalValue, writeLocalValue } from '../../database/local-values';
 import type { Services } from '../../services/services';
-import { restartSync } from '../sync/sync-state';
+import { restartSync, updateSyncState } from '../sync/sync-state';
 import { archiveRecords, eraseRecords, restoreArchivedRecords } from './account-records';
 import { runWithSession, STORED_ACCOUNT } from './account-state';
 
@@ -28,6 +28,8 @@ export async function startSession(
       await restoreArchivedRecords(transaction, email);
       await restartSync(transaction);
     }
+    // A system backup copies `deviceId` to a new phone, and a shared one would hide conflicts.
+    await updateSyncState(transaction, { deviceId: account.sessionId });
     await writeLocalValue(transaction, STORED_ACCOUNT, { ...account, status: 'signedOut' });
   });
   await tokenStore.writeToken(token);
@@ -62,8 +64,11 @@ export async function deleteAccount(
     await clearLocalValue(transaction, STORED_ACCOUNT);
     return fileNames;
   });
-  await tokenStore.clearToken();
-  for (const fileName of erasedFileNames) await photoStore.deletePhoto(fileName);
+  // The account is deleted by now, and the next launch removes whatever fails here.
+  await Promise.allSettled([
+    tokenStore.clearToken(),
+    ...erasedFileNames.map(async (fileName) => photoStore.deletePhoto(fileName)),
+  ]);
 }
 
 /** iOS keeps the keychain after an uninstall, so a new install can find an old token. */

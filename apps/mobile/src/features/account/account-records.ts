@@ -1,35 +1,49 @@
 import { COLLECTION_NAMES, type SyncedRecord } from '@hangboard/core';
-import { eq, sql } from 'drizzle-orm';
+import { eq, notInArray, sql } from 'drizzle-orm';
 
 import { checkInMonths } from '../../database/check-in-tables';
 import type { Transaction } from '../../database/database';
-import { clearLocalValue, readLocalValue } from '../../database/local-values';
+import { localValues } from '../../database/local-value-tables';
+import { parseJson } from '../../database/parse-json';
 import { listRecordsWithTombstones, putRecord } from '../../database/record-store';
-import { archivedRecords, outbox, records } from '../../database/record-tables';
+import {
+  archivedRecords,
+  LOCAL_VALUE_COLLECTION,
+  outbox,
+  records,
+} from '../../database/record-tables';
 import { workouts, workoutSets } from '../../database/workout-tables';
-import { BOARD_DRAFTS } from '../boards/editor/board-draft';
-import { deleteDraft, DRAFT_INDEX } from '../plan-editor/draft-store';
+import { PREFERENCES } from '../backup/backup-preferences';
+import { STORED_ACCOUNT } from './account-state';
 
-/** Removes every record from this phone, without tombstones. */
+/** Local values such as drafts and the runner's checkpoint, which belong to the records' owner. */
+const IS_OWNED_LOCAL_VALUE = notInArray(
+  localValues.key,
+  [STORED_ACCOUNT, ...PREFERENCES].map(({ key }) => key),
+);
+
+/** Removes every record and owned local value from this phone, without tombstones. */
 async function clearRecords(transaction: Transaction): Promise<void> {
+  const { orm } = transaction;
   for (const table of [records, outbox, workouts, workoutSets, checkInMonths]) {
-    await transaction.orm.delete(table);
+    await orm.delete(table);
   }
-  for (const topic of [...COLLECTION_NAMES, 'outbox']) transaction.markChanged(topic);
+  const clearedValues = await orm
+    .delete(localValues)
+    .where(IS_OWNED_LOCAL_VALUE)
+    .returning({ key: localValues.key });
+  const topics = [...COLLECTION_NAMES, 'outbox', ...clearedValues.map(({ key }) => key)];
+  for (const topic of topics) transaction.markChanged(topic);
 }
 
-/** Also erases the drafts. Returns the names of the photo files, for the caller to delete. */
+/** Returns the names of the photo files, for the caller to delete. */
 export async function eraseRecords(transaction: Transaction): Promise<string[]> {
   const boards = await listRecordsWithTombstones(transaction, 'boards');
-  for (const { planId } of (await readLocalValue(transaction, DRAFT_INDEX)) ?? []) {
-    await deleteDraft(transaction, planId);
-  }
-  await clearLocalValue(transaction, BOARD_DRAFTS);
   await clearRecords(transaction);
   return boards.map(({ photoFileName }) => photoFileName);
 }
 
-/** Moves every record out of the app's view, until `ownerEmail` signs in again. */
+/** Moves every record and draft out of the app's view, until `ownerEmail` signs in again. */
 export async function archiveRecords(transaction: Transaction, ownerEmail: string): Promise<void> {
   const { orm } = transaction;
   const { collection, id, serverVersion, body } = records;
@@ -37,6 +51,11 @@ export async function archiveRecords(transaction: Transaction, ownerEmail: strin
   await orm
     .insert(archivedRecords)
     .select(orm.select({ ownerEmail: owner, collection, id, serverVersion, body }).from(records));
+  for (const { key, value } of await orm.select().from(localValues).where(IS_OWNED_LOCAL_VALUE)) {
+    await orm
+      .insert(archivedRecords)
+      .values({ ownerEmail, collection: LOCAL_VALUE_COLLECTION, id: key, body: value });
+  }
   await clearRecords(transaction);
 }
 
@@ -44,10 +63,17 @@ export async function restoreArchivedRecords(
   transaction: Transaction,
   ownerEmail: string,
 ): Promise<void> {
+  const { orm } = transaction;
   const isOwned = eq(archivedRecords.ownerEmail, ownerEmail);
-  const rows = await transaction.orm.select().from(archivedRecords).where(isOwned);
-  for (const { collection, body, serverVersion } of rows) {
-    await putRecord(transaction, collection, JSON.parse(body) as SyncedRecord, serverVersion);
+  const rows = await orm.select().from(archivedRecords).where(isOwned);
+  for (const { collection, id, body, serverVersion } of rows) {
+    if (collection === LOCAL_VALUE_COLLECTION) {
+      await orm.insert(localValues).values({ key: id, value: body }).onConflictDoNothing();
+      transaction.markChanged(id);
+    } else {
+      const record = parseJson(body) as SyncedRecord | undefined;
+      if (record) await putRecord(transaction, collection, record, serverVersion);
+    }
   }
-  await transaction.orm.delete(archivedRecords).where(isOwned);
+  await orm.delete(archivedRecords).where(isOwned);
 }

@@ -64,7 +64,7 @@ export function CodeStep({ sentCode, onResent, onChangeEmail }: CodeStepProps): 
     resend.reset();
     signIn.mutate(validCode, {
       onSuccess() {
-        showToast({ message: 'Signed in' });
+        showToast({ message: 'Signed in. Syncing your training' });
         goBack();
       },
       // After a network failure the digits stay, so that one tap retries.

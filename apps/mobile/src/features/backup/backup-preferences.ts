@@ -8,7 +8,7 @@ import { STORED_REMINDER } from '../reminders/reminder-repository';
 import { STORED_SETTINGS } from '../settings/settings';
 
 /** The local values that the user chose. Drafts, checkpoints and the account are not backed up. */
-const PREFERENCES: LocalValue<unknown>[] = [
+export const PREFERENCES: LocalValue<unknown>[] = [
   STORED_SETTINGS,
   DEFAULT_BOARD_ID,
   SMALLEST_WEIGHTS,

@@ -2,6 +2,7 @@ import type { PullPage, SyncedRecord } from '@hangboard/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../../database/database';
+import { parseJson } from '../../database/parse-json';
 import {
   isReadableRecord,
   listRecordsWithTombstones,
@@ -9,13 +10,17 @@ import {
   putRecords,
   saveRecord,
 } from '../../database/record-store';
-import { IS_UNREADABLE, outbox, records } from '../../database/record-tables';
+import { BODY_JSON, IS_UNREADABLE, outbox, records } from '../../database/record-tables';
 import { JOINS_RECORD } from './outbox';
 import type { SyncContext } from './sync-context';
 import { readSyncState, updateSyncState } from './sync-state';
 
 /** Stores the page's records and its cursor in one transaction. */
-async function applyPage(transaction: Transaction, page: PullPage): Promise<void> {
+async function applyPage(
+  transaction: Transaction,
+  page: PullPage,
+  reportsConflicts: boolean,
+): Promise<void> {
   const collections = [...new Set(page.records.map(({ collection }) => collection))];
   const ids = page.records.map(({ id }) => id);
   const localRows = await transaction.orm
@@ -44,7 +49,9 @@ async function applyPage(transaction: Transaction, page: PullPage): Promise<void
 
   const conflictCopyIds = [
     ...((await readSyncState(transaction)).conflictCopyIds ?? []),
-    ...changes.filter(({ isConflictCopy }) => isConflictCopy).map(({ id }) => id),
+    ...changes
+      .filter(({ isConflictCopy }) => reportsConflicts && isConflictCopy)
+      .map(({ id }) => id),
   ];
   const checkpoint = page.checkpoint ?? undefined;
   await updateSyncState(transaction, { cursor: page.cursor, checkpoint, conflictCopyIds });
@@ -54,7 +61,7 @@ async function applyPage(transaction: Transaction, page: PullPage): Promise<void
 async function restoreBoardsInUse(transaction: Transaction): Promise<void> {
   const boards = await listRecordsWithTombstones(transaction, 'boards');
   for (const board of boards.filter(({ deleted }) => deleted)) {
-    const usesBoard = sql`json_extract(${records.body}, '$.boardId') = ${board.id}`;
+    const usesBoard = sql`json_extract(${BODY_JSON}, '$.boardId') = ${board.id}`;
     const planCount = await transaction.orm.$count(
       records,
       and(eq(records.collection, 'plans'), eq(records.deleted, false), usesBoard),
@@ -63,12 +70,18 @@ async function restoreBoardsInUse(transaction: Transaction): Promise<void> {
   }
 }
 
+async function hasPlans({ orm }: Transaction): Promise<boolean> {
+  return (await orm.$count(records, eq(records.collection, 'plans'))) > 0;
+}
+
 export async function pullChanges({ api, token, write }: SyncContext): Promise<void> {
+  // A phone without plans took no part in a conflict, so a new one reports no old copies.
+  const reportsConflicts = await write(hasPlans);
   let hasMore = true;
   while (hasMore) {
     const { cursor, checkpoint } = await write(readSyncState);
     const page = await api.pullRecords(token, { since: cursor, checkpoint });
-    await write((transaction) => applyPage(transaction, page));
+    await write((transaction) => applyPage(transaction, page, reportsConflicts));
     hasMore = page.hasMore;
   }
   await write(restoreBoardsInUse);
@@ -78,7 +91,7 @@ export async function pullChanges({ api, token, write }: SyncContext): Promise<v
 export async function recoverUnreadableRecords(transaction: Transaction): Promise<void> {
   const rows = await transaction.orm.select().from(records).where(IS_UNREADABLE);
   for (const { collection, body } of rows) {
-    const record = JSON.parse(body) as SyncedRecord;
+    const record = parseJson(body) as SyncedRecord;
     if (isReadableRecord(collection, record)) await putRecord(transaction, collection, record);
   }
 }

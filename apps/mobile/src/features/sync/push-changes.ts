@@ -1,5 +1,6 @@
 import type { UploadResult } from '@hangboard/core';
 
+import { parseJson } from '../../database/parse-json';
 import { hasHttpStatus, type HttpError } from '../../services/http/http-client';
 import {
   applyUploadResult,
@@ -19,7 +20,8 @@ export async function pushRows(context: SyncContext, rows: PendingRecord[]): Pro
   const { deviceId, checkpoint } = await write(readSyncState);
   const uploads = rows.map(({ collection, body, serverVersion }) => ({
     collection,
-    record: JSON.parse(body) as unknown,
+    // The server rejects the null of a corrupt row, which reports it and blocks no other.
+    record: parseJson(body) ?? null,
     baseVersion: serverVersion,
   }));
 

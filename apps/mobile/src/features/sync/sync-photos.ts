@@ -1,5 +1,6 @@
 import { type CustomBoard, isValidRecord } from '@hangboard/core';
 
+import { parseJson } from '../../database/parse-json';
 import { listRecords } from '../../database/record-store';
 import { hasHttpStatus } from '../../services/http/http-client';
 import { applyUploadResult, listPendingBoards } from './outbox';
@@ -18,7 +19,7 @@ export async function pushBoards(context: SyncContext): Promise<void> {
 
   const uploadedFileNames = await context.api.listPhotos(context.token);
   for (const row of rows) {
-    const board: unknown = JSON.parse(row.body);
+    const board = parseJson(row.body);
     try {
       if (isValidRecord('boards', board) && !uploadedFileNames.includes(board.photoFileName)) {
         await uploadPhoto(context, board);

@@ -3,7 +3,7 @@ import { isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { DatabaseReader } from '../../database/database';
 import { useDatabaseQuery } from '../../database/database-hooks';
-import { IS_UNREADABLE, outbox, records } from '../../database/record-tables';
+import { BODY_JSON, IS_UNREADABLE, outbox, records } from '../../database/record-tables';
 import { JOINS_RECORD } from './outbox';
 import { readSyncState, SYNC_STATE } from './sync-state';
 
@@ -27,7 +27,9 @@ export interface SyncStatus {
 export async function readSyncStatus(reader: DatabaseReader): Promise<SyncStatus> {
   const { orm } = reader;
   const isRejected = isNotNull(outbox.rejectionCode);
-  const label = sql<string | null>`coalesce(body ->> 'name', body ->> 'title', body ->> 'date')`;
+  const label = sql<
+    string | null
+  >`coalesce(${BODY_JSON} ->> 'name', ${BODY_JSON} ->> 'title', ${BODY_JSON} ->> 'date')`;
   return {
     lastSyncedAtMs: (await readSyncState(reader)).lastSyncedAtMs ?? null,
     pendingCount: await orm.$count(outbox, isNull(outbox.rejectionCode)),

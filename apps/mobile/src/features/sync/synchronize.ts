@@ -1,5 +1,6 @@
 import { hasErrorCode } from '../../services/http/http-client';
 import { runWithSession } from '../account/account-state';
+import { adoptDefaultBoard } from './adopt-default-board';
 import { pullChanges } from './pull-changes';
 import { pushChanges } from './push-changes';
 import type { SyncContext, SyncServices } from './sync-context';
@@ -22,9 +23,11 @@ async function runSyncSteps(context: SyncContext, createId: () => string): Promi
   }
   if (errors.length > 0) throw errors[0];
 
-  await context.write((transaction) =>
-    updateSyncState(transaction, { lastSyncedAtMs: transaction.nowMs }),
-  );
+  await context.write(async (transaction) => {
+    const isFirstSync = (await readSyncState(transaction)).lastSyncedAtMs === undefined;
+    if (isFirstSync) await adoptDefaultBoard(transaction);
+    await updateSyncState(transaction, { lastSyncedAtMs: transaction.nowMs });
+  });
 }
 
 /**
