@@ -10,8 +10,8 @@ import {
 } from '../common';
 
 export const MAX_GRIPS_PER_BOARD = 100;
-export const DEPTH_MM_RANGE = { min: 1, max: 150 };
-export const FINGER_COUNT_RANGE = { min: 1, max: 4 };
+const DEPTH_MM_RANGE = { min: 1, max: 150 };
+const FINGER_COUNT_RANGE = { min: 1, max: 4 };
 
 export const gripTypeSchema = z.enum(['edge', 'pocket', 'sloper', 'jug', 'pinch']);
 export type GripType = z.infer<typeof gripTypeSchema>;
@@ -59,4 +59,3 @@ export const boardMeasurementsSchema = syncedRecordSchema.extend({
     .array(gripSchema.pick({ id: true, depthMm: true, fingerCount: true }))
     .max(MAX_GRIPS_PER_BOARD),
 });
-export type BoardMeasurements = z.infer<typeof boardMeasurementsSchema>;

@@ -1,7 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildGrip, createTestId } from '../../test/builders';
-import { addGrip, moveGrip, removeGrip, setGripSide, updateGripDetails } from './grip-editing';
+import {
+  addGrip,
+  moveGrip,
+  pairMirroredGrips,
+  removeGrip,
+  setGripSide,
+  updateGripDetails,
+} from './grip-editing';
 
 const SINGLE = { isMirrored: false, createId: createTestId };
 const MIRRORED = { isMirrored: true, createId: createTestId };
@@ -74,5 +81,35 @@ describe('setGripSide', () => {
   ])('%s', (_, y, expectedNumber) => {
     const grips = [PAIR[0], buildGrip({ id: 'b', number: 2, side: 'center', x: 0.77, y })];
     expect(setGripSide(grips, 'b', 'right')[1].number).toBe(expectedNumber);
+  });
+});
+
+describe('pairMirroredGrips', () => {
+  function pairWith(rightOverrides) {
+    const fields = { side: 'center', handCount: 1, y: 0.5 };
+    return pairMirroredGrips([
+      buildGrip({ ...fields, number: 1, x: 0.25, depthMm: 20 }),
+      buildGrip({ ...fields, number: 2, x: 0.77, depthMm: null, ...rightOverrides }),
+    ]);
+  }
+
+  it('pairs two single grips at mirrored positions', () => {
+    expect(pairWith({})).toMatchObject([
+      { number: 1, side: 'left' },
+      { number: 1, side: 'right' },
+    ]);
+  });
+
+  it('gives the pair the depth that one of its grips has', () => {
+    expect(pairWith({}).map((grip) => grip.depthMm)).toEqual([20, 20]);
+  });
+
+  it.each([
+    ['is in another row', { y: 0.9 }],
+    ['has another depth', { depthMm: 10 }],
+    ['has another type', { type: 'sloper' }],
+    ['fits both hands', { handCount: 2 }],
+  ])('does not pair a grip that %s', (_, overrides) => {
+    expect(pairWith(overrides).map((grip) => grip.number)).toEqual([1, 2]);
   });
 });

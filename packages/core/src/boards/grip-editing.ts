@@ -25,6 +25,14 @@ function findCounterpart(grips: Grip[], grip: Grip): Grip | undefined {
   return grips.find((other) => other.id !== grip.id && other.number === grip.number);
 }
 
+/** Returns the grip of `candidates` nearest to the mirror image of `grip`, within the tolerance. */
+function findMirrorGrip(candidates: Grip[], grip: Grip): Grip | undefined {
+  const getMirrorDistance = ({ x, y }: Grip): number => Math.hypot(1 - x - grip.x, y - grip.y);
+  return candidates
+    .filter((other) => other.id !== grip.id && getMirrorDistance(other) <= PAIR_TOLERANCE)
+    .sort((a, b) => getMirrorDistance(a) - getMirrorDistance(b))[0];
+}
+
 function mergeGrip(grips: Grip[], gripId: string, changes: Partial<Grip>): Grip[] {
   return grips.map((grip) => (grip.id === gripId ? { ...grip, ...changes } : grip));
 }
@@ -98,10 +106,40 @@ export function setGripSide(grips: Grip[], gripId: string, side: Grip['side']): 
     return mergeGrip(mergeGrip(grips, gripId, { side }), counterpart.id, { side: oppositeSide });
   }
 
-  const getMirrorDistance = ({ x, y }: Grip): number => Math.hypot(1 - x - grip.x, y - grip.y);
-  const [mirrorGrip] = grips
-    .filter((other) => other.id !== gripId && other.side === oppositeSide)
-    .filter((other) => !findCounterpart(grips, other) && getMirrorDistance(other) <= PAIR_TOLERANCE)
-    .sort((a, b) => getMirrorDistance(a) - getMirrorDistance(b));
+  const mirrorGrip = findMirrorGrip(
+    grips.filter((other) => other.side === oppositeSide && !findCounterpart(grips, other)),
+    grip,
+  );
   return mergeGrip(grips, gripId, { side, handCount: 1, number: (mirrorGrip ?? grip).number });
+}
+
+function hasCompatibleDetails(first: Grip, second: Grip): boolean {
+  const isCompatible = (field: 'depthMm' | 'fingerCount'): boolean =>
+    first[field] === null || second[field] === null || first[field] === second[field];
+  return first.type === second.type && isCompatible('depthMm') && isCompatible('fingerCount');
+}
+
+/** Lists the unpaired one-hand grips that are each other's mirror image, as left and right. */
+export function listMirroredGrips(grips: Grip[]): [Grip, Grip][] {
+  const singleGrips = grips.filter((grip) => grip.handCount === 1 && !findCounterpart(grips, grip));
+  const leftGrips = singleGrips.filter(({ x }) => x < 0.5 - CENTER_TOLERANCE);
+  const rightGrips = singleGrips.filter(({ x }) => x > 0.5 + CENTER_TOLERANCE);
+  return leftGrips.flatMap((left): [Grip, Grip][] => {
+    const right = findMirrorGrip(rightGrips, left);
+    const isMutual = right !== undefined && findMirrorGrip(leftGrips, right) === left;
+    return isMutual && hasCompatibleDetails(left, right) ? [[left, right]] : [];
+  });
+}
+
+/** Pairs the grips of `listMirroredGrips`. A pair gets the lower number and the known details. */
+export function pairMirroredGrips(grips: Grip[]): Grip[] {
+  return listMirroredGrips(grips).reduce((currentGrips, [left, right]) => {
+    const sharedFields = {
+      number: Math.min(left.number, right.number),
+      depthMm: left.depthMm ?? right.depthMm,
+      fingerCount: left.fingerCount ?? right.fingerCount,
+    };
+    const gripsWithLeft = mergeGrip(currentGrips, left.id, { ...sharedFields, side: 'left' });
+    return mergeGrip(gripsWithLeft, right.id, { ...sharedFields, side: 'right' });
+  }, grips);
 }

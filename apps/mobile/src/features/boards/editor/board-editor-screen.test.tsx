@@ -64,6 +64,15 @@ describe('Board Editor', () => {
     expect(listMarkerLabels()).toEqual(['Grip 1, left, Edge', 'Grip 1, right, Edge']);
   });
 
+  it('pairs the grips that were marked on both sides', async () => {
+    await openEditorWithPhoto();
+    for (const x of [100, 300]) await tapPhoto(x, 100);
+
+    await press('Pair them');
+
+    expect(listMarkerLabels()).toEqual(['Grip 1, left, Edge', 'Grip 1, right, Edge']);
+  });
+
   it('moves a dragged marker', async () => {
     const services = await openEditorWithPhoto();
     await tapPhoto(100, 100);

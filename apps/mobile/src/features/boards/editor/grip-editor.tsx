@@ -3,8 +3,10 @@ import {
   formatGrip,
   type Grip,
   type GripPoint,
+  listMirroredGrips,
   MAX_GRIPS_PER_BOARD,
   moveGrip,
+  pairMirroredGrips,
   removeGrip,
 } from '@hangboard/core';
 import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
@@ -14,6 +16,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../../services/services-context';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
 import { FieldError } from '../../../ui/field-error';
 import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
@@ -128,6 +132,20 @@ export function GripEditor({ editor, photo, error, children }: GripEditorProps):
         )}
       </ZoomableView>
       <FieldError message={error} />
+      {listMirroredGrips(grips).length > 0 && (
+        <Banner
+          tone="warning"
+          title="The same grip for left and right?"
+          message="Some markers mirror each other. Plans put both your hands on them only once they are paired."
+        >
+          <Button
+            variant="surface"
+            size="small"
+            label="Pair them"
+            onPress={() => setGrips(pairMirroredGrips(grips))}
+          />
+        </Banner>
+      )}
       <RowGroup>
         <SwitchRow
           icon={FlipHorizontal2}
