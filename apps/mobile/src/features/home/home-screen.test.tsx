@@ -48,6 +48,12 @@ describe('states', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  it('advises a light session on the day after a workout', async () => {
+    const sessions = Array.from({ length: 5 }, () => buildSession());
+    await openHome(TUESDAY, [MONDAY], buildPlan({ sessionsPerWeek: 5, sessions }));
+    expect(screen.getByText(/^You trained yesterday/)).toBeOnTheScreen();
+  });
+
   it('marks done and planned days', async () => {
     await openHome(TUESDAY, [MONDAY]);
     expect(screen.getByLabelText(/^Monday.*, done$/)).toBeOnTheScreen();
@@ -74,6 +80,18 @@ describe('actions', () => {
     await press('Add exercises');
     expect(screen.getByRole('tab', { name: /^Week 2/ })).toBeSelected();
     expect(screen.getByRole('button', { name: 'Add exercise' })).toBeOnTheScreen();
+  });
+
+  it('starts the successor of a finished plan 48 h after the last workout', async () => {
+    const { database } = await openHome(THURSDAY, [MONDAY, THURSDAY]);
+    await press('Generate a new plan');
+    for (const name of [/^Beginner/, /^Max strength/, /^4 weeks/, /^2 days/]) await press(name);
+    await press('Build my plan');
+    await press('Save plan');
+    expect(await readActiveSchedule(database, THURSDAY)).toMatchObject({
+      plan: { source: 'generated' },
+      nextSession: { date: '2027-01-16' },
+    });
   });
 
   it('repeats a finished plan on its next training day', async () => {

@@ -1,4 +1,4 @@
-import type { UpcomingSession } from '@hangboard/core';
+import { addDays, type UpcomingSession } from '@hangboard/core';
 import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -31,14 +31,19 @@ interface NextSessionCardProps {
 }
 
 function getStatusNote(
-  { status, missedDate }: ScheduledPlan,
+  { status, missedDate, loggedSessions }: ScheduledPlan,
+  today: string,
   formatters: Formatters,
 ): string | null {
   if (missedDate !== null) {
     return `This was due on ${formatters.formatDate(missedDate, 'medium')}. Your plan has moved later, and nothing is lost.`;
   }
   if (status === 'doneToday') return "Today's session is logged. Let your fingers recover.";
-  return status === 'restDay' ? 'Nothing is due today. Rest builds strength.' : null;
+  if (status === 'restDay') return 'Nothing is due today. Rest builds strength.';
+  // After a missed day, a hard session can take the day that the plan meant for an easy one.
+  return loggedSessions.at(-1)?.date === addDays(today, -1)
+    ? 'You trained yesterday. Keep this one light, or rest today: the plan waits.'
+    : null;
 }
 
 export function NextSessionCard({
@@ -59,7 +64,7 @@ export function NextSessionCard({
   const isDue = status === 'trainingDay' || status === 'behind';
   const note = isEmpty
     ? 'This session has no exercises yet.'
-    : getStatusNote(scheduledPlan, formatters);
+    : getStatusNote(scheduledPlan, today, formatters);
 
   function skipSession(): void {
     const input = { planId: plan.id, sessionId: session.id, today };

@@ -25,7 +25,7 @@ import { joinDetails } from '../exercises/exercise-labels';
 import { useFormatWeekdays } from '../habits/use-format-weekdays';
 import { DraftBanners } from '../plan-editor/draft-banners';
 import { useOpenPlanEditor } from '../plan-editor/use-open-plan-editor';
-import { formatScheduleDate } from '../schedule/schedule-labels';
+import { formatScheduleDate, formatTooFewDaysNote } from '../schedule/schedule-labels';
 import type { ScheduledPlan } from '../schedule/schedule-queries';
 import { ScheduleSheet } from '../schedule/schedule-sheet';
 import { countDoneSessions, getSessionState } from '../schedule/session-state';
@@ -82,13 +82,13 @@ function ScheduleRow({ scheduledPlan }: PlanProps): ReactNode {
   const { formatDate } = useFormatters();
   const formatWeekdays = useFormatWeekdays();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { schedule, upcomingSessions } = scheduledPlan;
+  const { plan, schedule, upcomingSessions } = scheduledPlan;
   const endDate = upcomingSessions.at(-1)?.date;
   if (endDate === undefined) return null;
 
   return (
     <>
-      <RowGroup>
+      <RowGroup footnote={formatTooFewDaysNote(plan, schedule.trainingWeekdays)}>
         <ListRow
           icon={CalendarDays}
           title={formatWeekdays(schedule.trainingWeekdays)}

@@ -1,5 +1,4 @@
 import {
-  addDays,
   archiveRemovedSessions,
   copyPlan,
   createUniqueName,
@@ -14,13 +13,15 @@ import { useDatabaseQuery } from '../../database/database-hooks';
 import { deleteRecord, findRecord, listRecords, saveRecord } from '../../database/record-store';
 import { deleteDraft } from '../plan-editor/draft-store';
 import { readActiveSchedule, type ScheduledPlan } from '../schedule/schedule-queries';
-import { activatePlan, updateSchedule } from '../schedule/schedule-repository';
-
-const RECOVERY_DAY_COUNT = 2;
+import {
+  activatePlan,
+  getEarliestStartDate,
+  updateSchedule,
+} from '../schedule/schedule-repository';
 
 /**
- * Stores `draft` and archives the sessions that it no longer has. A new plan becomes active, with
- * the local date `today` as its start, when no plan is active.
+ * Stores `draft` and archives the sessions that it no longer has. A new plan becomes active when
+ * no plan is active or the active one is finished. `today` is the local date.
  */
 export async function savePlan(
   transaction: Transaction,
@@ -31,10 +32,12 @@ export async function savePlan(
   if (storedPlan)
     return saveRecord(transaction, 'plans', archiveRemovedSessions(draft, storedPlan));
 
-  const hasActivePlan = (await readActiveSchedule(transaction, today)) !== null;
+  const active = await readActiveSchedule(transaction, today);
   const createdAt = new Date(transaction.nowMs).toISOString();
   const plan = await saveRecord(transaction, 'plans', { ...draft, createdAt });
-  if (!hasActivePlan) await activatePlan(transaction, { planId: plan.id, today });
+  if (!active || active.status === 'finished') {
+    await activatePlan(transaction, { planId: plan.id, today });
+  }
   return plan;
 }
 
@@ -51,13 +54,12 @@ export async function savePlanCopy(
 /** Activates a copy of a finished plan, on the same weekdays and 48 h after its last workout. */
 export async function repeatPlan(
   transaction: Transaction,
-  { plan, schedule, loggedSessions }: ScheduledPlan,
+  finishedPlan: ScheduledPlan,
   { today, createId }: { today: string; createId: IdGenerator },
 ): Promise<Plan> {
+  const { plan, schedule } = finishedPlan;
   const copy = await savePlanCopy(transaction, { plan, today, createId });
-  const lastDate = loggedSessions.at(-1)?.date;
-  const recoveredDate = lastDate === undefined ? today : addDays(lastDate, RECOVERY_DAY_COUNT);
-  const startDate = recoveredDate > today ? recoveredDate : today;
+  const startDate = getEarliestStartDate(finishedPlan, today);
   const changes = { startDate, trainingWeekdays: schedule.trainingWeekdays };
   await updateSchedule(transaction, { planId: copy.id, today, changes });
   await activatePlan(transaction, { planId: copy.id, today });

@@ -75,6 +75,14 @@ describe('Plans tab', () => {
     expect(await listRecords(database, 'workouts')).toEqual(workouts);
   });
 
+  it('keeps a plan whose deletion fails', async () => {
+    const { connection } = await choosePlanAction('Delete');
+    connection.failStatements(/insert into "outbox"/);
+    await press('Delete plan');
+    await press('OK');
+    expect(screen.getByText('Winter strength')).toBeOnTheScreen();
+  });
+
   it('moves a plan to another board after a review', async () => {
     const boardId = createDeterministicId('board', 'beastmaker-2000');
     const { database } = await choosePlanAction('Change board');
@@ -100,6 +108,16 @@ describe('plan details', () => {
       ['Repeaters', '2027-01-14'],
       ['Max hangs', '2027-01-16'],
     ]);
+  });
+
+  it('keeps the chosen days when saving the schedule fails', async () => {
+    const { connection } = await openActivePlan(`/plans/${plan.id}`);
+    await press(/Training days/);
+    await press('Saturday', 'checkbox');
+    connection.failStatements(/insert into "records"/);
+    await press('Save schedule');
+    await press('OK');
+    expect(screen.getByRole('checkbox', { name: 'Saturday' })).toBeChecked();
   });
 
   it('requires a training day', async () => {

@@ -1,6 +1,6 @@
-import { countDaysBetween, getWeekday } from '@hangboard/core';
+import { countDaysBetween, getWeekday, type PlanLength } from '@hangboard/core';
 
-import type { Formatters } from '../../ui/formatters';
+import { formatCount, type Formatters } from '../../ui/formatters';
 import type { SessionState } from './session-state';
 
 const RELATIVE_DAY_LABELS: Record<number, string> = { 0: 'Today', 1: 'Tomorrow' };
@@ -28,4 +28,13 @@ export function formatSessionState(
   if (state.status !== 'done')
     return state.date && formatScheduleDate(state.date, today, formatters);
   return `Done ${state.date === today ? 'today' : formatters.formatDate(state.date, 'short')}`;
+}
+
+/** Returns undefined unless `weekdays` are too few for the sessions of one week. */
+export function formatTooFewDaysNote(
+  { sessionsPerWeek }: PlanLength,
+  weekdays: readonly number[],
+): string | undefined {
+  if (weekdays.length >= Math.min(sessionsPerWeek, DAYS_PER_WEEK)) return undefined;
+  return `The plan has ${formatCount(sessionsPerWeek, 'session')} a week. With fewer days it takes longer, and no session is dropped.`;
 }

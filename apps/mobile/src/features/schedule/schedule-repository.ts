@@ -1,8 +1,10 @@
-import { ACTIVE_PLAN_RECORD_ID, type PlanSchedule } from '@hangboard/core';
+import { ACTIVE_PLAN_RECORD_ID, addDays, type PlanSchedule } from '@hangboard/core';
 
 import type { Transaction } from '../../database/database';
 import { saveRecord } from '../../database/record-store';
-import { readScheduledPlan, type ScheduledPlan } from './schedule-queries';
+import { readActiveSchedule, readScheduledPlan, type ScheduledPlan } from './schedule-queries';
+
+const RECOVERY_DAY_COUNT = 2;
 
 type ScheduleSettings = Pick<PlanSchedule, 'startDate' | 'trainingWeekdays'>;
 
@@ -20,17 +22,29 @@ async function getScheduledPlan(
   return scheduledPlan;
 }
 
-/** Makes the plan the active one. A plan without workouts starts today at the earliest. */
+/** Returns `today`, or the first date 48 h after the last workout of `previousPlan` if later. */
+export function getEarliestStartDate(previousPlan: ScheduledPlan | null, today: string): string {
+  const lastDate = previousPlan?.loggedSessions.at(-1)?.date;
+  const recoveredDate = lastDate === undefined ? today : addDays(lastDate, RECOVERY_DAY_COUNT);
+  return recoveredDate > today ? recoveredDate : today;
+}
+
+/** Activates the plan. One without workouts starts no earlier than `getEarliestStartDate`. */
 export async function activatePlan(
   transaction: Transaction,
   { planId, today }: PlanOnDate,
 ): Promise<PlanSchedule> {
-  const { schedule, loggedSessions } = await getScheduledPlan(transaction, { planId, today });
-  const isRestarted = loggedSessions.length === 0 && schedule.startDate < today;
+  const earliestDate = getEarliestStartDate(await readActiveSchedule(transaction, today), today);
+  // A plan without a stored schedule gets default weekdays that start on this date.
+  const { schedule, loggedSessions } = await getScheduledPlan(transaction, {
+    planId,
+    today: earliestDate,
+  });
+  const isRestarted = loggedSessions.length === 0 && schedule.startDate < earliestDate;
   await saveRecord(transaction, 'activePlan', { id: ACTIVE_PLAN_RECORD_ID, activePlanId: planId });
   return saveRecord(transaction, 'planSchedules', {
     ...schedule,
-    startDate: isRestarted ? today : schedule.startDate,
+    startDate: isRestarted ? earliestDate : schedule.startDate,
   });
 }
 

@@ -9,7 +9,6 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { FieldError } from '../../ui/field-error';
-import { formatCount } from '../../ui/formatters';
 import { Column, Row } from '../../ui/layout';
 import { RepeatButton } from '../../ui/repeat-button';
 import { Sheet } from '../../ui/sheet';
@@ -17,6 +16,7 @@ import { Text } from '../../ui/text';
 import { useFormatters } from '../../ui/use-formatters';
 import { WeekdayPicker } from '../../ui/weekday-picker';
 import { useOfferTargetDays } from '../habits/use-offer-target-days';
+import { formatTooFewDaysNote } from './schedule-labels';
 import type { ScheduledPlan } from './schedule-queries';
 import { updateSchedule } from './schedule-repository';
 
@@ -36,8 +36,7 @@ export function ScheduleSheet({
   const [startDate, setStartDate] = useState(schedule.startDate);
   const [trainingWeekdays, setTrainingWeekdays] = useState(schedule.trainingWeekdays);
   const weekdayError = planScheduleSchema.shape.trainingWeekdays.safeParse(trainingWeekdays).error;
-  const hasTooFewDays =
-    !weekdayError && trainingWeekdays.length < Math.min(plan.sessionsPerWeek, 7);
+  const tooFewDaysNote = weekdayError ? undefined : formatTooFewDaysNote(plan, trainingWeekdays);
 
   function save(): void {
     if (weekdayError) return;
@@ -72,11 +71,7 @@ export function ScheduleSheet({
           message="Some of these days are back to back. Fingers need about 48 hours after a hard session, so keep one of them easy."
         />
       )}
-      {hasTooFewDays && (
-        <Banner
-          message={`The plan has ${formatCount(plan.sessionsPerWeek, 'session')} a week. With fewer days it takes longer, and no session is dropped.`}
-        />
-      )}
+      {tooFewDaysNote !== undefined && <Banner message={tooFewDaysNote} />}
       <Column gap="sm">
         <Text variant="overline" color="textMuted">
           Start date
