@@ -1,6 +1,11 @@
 import type { TargetGrip } from '../plans';
 import type { ExerciseDraft } from './drafts';
-import { DEPTH_TOLERANCE_MM, type GripOption, LARGE_EDGE_DEPTH_MM } from './grip-options';
+import {
+  DEPTH_TOLERANCE_MM,
+  type GripOption,
+  isEdgeOrPocket,
+  LARGE_EDGE_DEPTH_MM,
+} from './grip-options';
 
 /** A change that makes an exercise safe or possible on its new grip. */
 export type ExerciseAdjustment = 'loadCleared' | 'feetDown' | 'noHang' | 'offBoard';
@@ -28,6 +33,7 @@ const WORKING_NO_HANG_NOTE =
   'No-hang: stand and lift a weight by the grip, or pull against a sling under your foot. Keep a few seconds in reserve, and take weight off if your fingers start to open.';
 const FEET_DOWN_NOTE =
   'Keep your feet on the floor or a chair to take weight off: this grip is too small for your full weight yet.';
+const UNMEASURED_EDGE_NOTE = `Keep your feet on the floor or a chair to take weight off, unless you know that this edge is ${LARGE_EDGE_DEPTH_MM} mm or deeper.`;
 const OFF_BOARD_NOTE = 'Use a pull-up bar: this board has no grip for this exercise.';
 
 function selectNote({ exercise, isNoteReplaceable }: FitInput, adjustedNote: string): string {
@@ -43,6 +49,12 @@ function isTooSmallForBodyWeight({ source, option, isBeginner }: FitInput): bool
   if (option.depthMm >= LARGE_EDGE_DEPTH_MM) return false;
   if (source.type === 'jug') return true;
   return isBeginner && (source.depthMm === null || option.depthMm < source.depthMm);
+}
+
+/** An edge of unknown depth may be too small for a beginner, whoever chose it. */
+function isUnmeasuredBeginnerHang({ exercise, option, isBeginner }: FitInput): boolean {
+  const isHang = (exercise.movement ?? 'hang') === 'hang';
+  return isBeginner && isHang && isEdgeOrPocket(option) && option.depthMm === null;
 }
 
 function isTooSmallForOneArm({ exercise, source, option }: FitInput): boolean {
@@ -66,7 +78,8 @@ function convertToNoHang(input: FitInput): ExerciseDraft {
 }
 
 function convertToFeetDown(input: FitInput): ExerciseDraft {
-  const note = selectNote(input, FEET_DOWN_NOTE);
+  const isUnmeasured = input.option.depthMm === null;
+  const note = selectNote(input, isUnmeasured ? UNMEASURED_EDGE_NOTE : FEET_DOWN_NOTE);
   const feetDownExercise = { ...input.exercise, isFeetDown: true, addedKg: 0, note };
   delete feetDownExercise.loadPercent;
   return feetDownExercise;
@@ -88,12 +101,17 @@ export function fitExerciseToGrip(input: FitInput): FittedExercise {
   const isUnfitForHanging = isTwoHanded(exercise)
     ? option.isOneHanded && exercise.leftGripId === exercise.rightGripId
     : isTooSmallForOneArm(input);
-  const isTooSmall = !exercise.isFeetDown && isTooSmallForBodyWeight(input);
+  const isTooSmall =
+    !exercise.isFeetDown && (isTooSmallForBodyWeight(input) || isUnmeasuredBeginnerHang(input));
 
   if (movement !== 'hang' && (isUnfitForHanging || isTooSmall)) {
     return { exercise: moveOffBoard(input), adjustments: ['offBoard'] };
   }
   if (isUnfitForHanging) return { exercise: convertToNoHang(input), adjustments: ['noHang'] };
   if (isTooSmall) return { exercise: convertToFeetDown(input), adjustments: ['feetDown'] };
+  // A jug cannot be crimped.
+  if (option.type === 'jug' && exercise.gripPosition === 'halfCrimp') {
+    return { exercise: { ...exercise, gripPosition: 'openHand' }, adjustments: [] };
+  }
   return { exercise, adjustments: [] };
 }

@@ -82,6 +82,11 @@ describe('generateSessions', () => {
     expect(generateFirstWork({ level: 'beginner' }, [JUG, EDGE_15]).leftGripId).toBe(JUG.id);
   });
 
+  it('prescribes an open hand on a jug', () => {
+    const answers = { level: 'beginner', goal: 'powerEndurance' };
+    expect(generateFirstWork(answers, [JUG]).gripPosition).toBe('openHand');
+  });
+
   it('prefers a much deeper edge to a much smaller one', () => {
     const grips = [EDGE_45, buildGrip({ depthMm: 10 })];
     expect(generateFirstWork({}, grips).leftGripId).toBe(EDGE_45.id);

@@ -40,6 +40,11 @@ export function listGripOptions(grips: readonly GripProfile[]): GripOption[] {
     .sort((first, second) => first.number - second.number);
 }
 
+/** Returns false for a board on which every generated hang becomes a no-hang. */
+export function hasTwoHandedGrip(grips: readonly GripProfile[]): boolean {
+  return listGripOptions(grips).some((option) => !option.isOneHanded);
+}
+
 /** Returns how many fingers are certain to fit: a pocket of unknown width may take only one. */
 export function countAvailableFingers(shape: GripShape): number {
   return shape.fingerCount ?? (shape.type === 'pocket' ? 1 : 4);

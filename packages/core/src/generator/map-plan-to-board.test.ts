@@ -99,6 +99,12 @@ describe('mapPlanToBoard', () => {
     expect(exercise.isFeetDown).toBe(true);
   });
 
+  it('keeps the feet of a beginner down on a chosen edge of unknown depth', () => {
+    const to = buildEdges(null);
+    const choices = { [mapExercise({ to }).substitutions[0].source.key]: to[0].id };
+    expect(mapExercise({ to, choices, level: 'beginner' }).exercise.isFeetDown).toBe(true);
+  });
+
   it('turns a single two-handed hang into one no-hang for each hand', () => {
     const { exercise } = mapExercise({ to: [buildGrip({ handCount: 1 })], exercise: { reps: 1 } });
     expect(exercise).toMatchObject({ movement: 'lift', handMode: 'alternating', reps: 2 });

@@ -168,3 +168,13 @@ export function mapPlanToBoard({ plan, fromGrips, toBoard, choices }: PlanMappin
     substitutions: mapper.listSubstitutions(),
   };
 }
+
+/** Returns true if an exercise has a target grip, but no grip of the plan's board yet. */
+export function hasMissingGrips({ sessions }: Pick<PlanDraft, 'sessions'>): boolean {
+  return sessions.some(({ exercises }) =>
+    exercises.some(
+      ({ targetGrip, leftGripId, rightGripId }) =>
+        targetGrip !== undefined && leftGripId === null && rightGripId === null,
+    ),
+  );
+}

@@ -7,7 +7,7 @@ import {
 
 const ADJUSTMENT_MESSAGES: Record<ExerciseAdjustment, string> = {
   loadCleared: 'Added weight is removed. Build it up again on this grip.',
-  feetDown: 'Your feet stay on the floor, because this grip is small.',
+  feetDown: 'Your feet stay on the floor, because this grip may be too small for your weight.',
   noHang: 'Hangs become no-hangs, one hand at a time.',
   offBoard: 'Pulling exercises move to a pull-up bar.',
 };
