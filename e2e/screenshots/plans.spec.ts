@@ -112,6 +112,9 @@ test('plans: editing', async ({ page }) => {
   await press(page, /^Options for (?!exercise)/);
   await captureScreen(page, 'editor-session-menu');
 
+  await press(page, 'Rename');
+  await captureScreen(page, 'editor-rename-session');
+
   await press(page, 'Close');
   await press(page, 'Copy week');
   await press(page, 'Select all later weeks');
@@ -130,6 +133,14 @@ test('plans: editing', async ({ page }) => {
   await press(page, /half crimp|open hand/);
   await expect(page.getByText('Edit exercise')).toBeVisible();
   await captureScreen(page, 'exercise-form');
+
+  await page.getByRole('radio', { name: 'Alternate' }).click();
+  await page.getByText(/^One arm takes/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'exercise-form-one-arm');
+
+  await press(page, 'Close');
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  await captureScreen(page, 'editor-discard');
 });
 
 test('plans: a plan that changed under its draft', async ({ page }) => {
@@ -160,4 +171,11 @@ test('plans: changing the board', async ({ page }) => {
 
   await press(page, 'Use this board');
   await expect(page.getByRole('button', { name: /^Board\s*Beastmaker 2000/ })).toBeVisible();
+});
+
+test('plans: a plan whose board is missing', async ({ page }) => {
+  const plans = [{ ...plan, boardId: createTestId() }];
+  await openApp(page, { path: `/plan-editor/${plan.id}`, records: { plans } });
+  await expect(page.getByText('Choose a board')).toBeVisible();
+  await captureScreen(page, 'editor-missing-board');
 });

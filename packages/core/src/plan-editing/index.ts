@@ -2,6 +2,5 @@ export * from './copy-week';
 export * from './edit-history';
 export * from './exercise-edits';
 export * from './exercise-form';
-export type { MoveOffset } from './move-item';
 export * from './plan-length';
 export * from './session-edits';

@@ -4,7 +4,7 @@ import { buildExercise, buildPlan, buildSession } from '@hangboard/core/testing'
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import type { TestServices } from '../../../test/create-test-services';
-import { press, renderApp, typeText } from '../../../test/render-app';
+import { advanceTime, press, renderApp, restartApp, typeText } from '../../../test/render-app';
 import { listRecords } from '../../database/record-store';
 import type { Settings } from '../settings/settings';
 
@@ -70,6 +70,18 @@ describe('grips', () => {
       leftGripId: null,
       rightGripId: findGripId(10, 'right'),
     });
+  });
+
+  it('clears the chosen grips', async () => {
+    const services = await openForm({ leftGripId: findGripId(10, 'left') });
+    await press('Clear grips');
+    expect(await saveExercise(services)).toMatchObject({ leftGripId: null, rightGripId: null });
+  });
+
+  it('warns about a one-arm hang without assistance', async () => {
+    await openForm();
+    await press('Left', 'radio');
+    expect(screen.getByText(/^One arm takes your whole weight/)).toBeOnTheScreen();
   });
 
   it('clears the grip position with a second tap', async () => {
@@ -140,5 +152,36 @@ describe('values', () => {
     await press('Increase Reps');
     await press('Close');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('unsaved values', () => {
+  async function editHangTime() {
+    const services = await openForm();
+    await typeText('Hang', '12');
+    await advanceTime(500);
+    return services;
+  }
+
+  it('survive termination', async () => {
+    await restartApp(await editHangTime(), '/plans');
+    await press('Continue editing');
+    expect(screen.getByText(/3 sets of 6 × 12 s/)).toBeOnTheScreen();
+  });
+
+  it('leave no draft after a discard', async () => {
+    const services = await editHangTime();
+    await press('Close');
+    await press('Discard');
+    await restartApp(services, '/plans');
+    expect(screen.queryByText('Unsaved draft')).toBeNull();
+  });
+
+  it('leave no draft after they are reverted', async () => {
+    const services = await editHangTime();
+    await typeText('Hang', '7');
+    await advanceTime(500);
+    await restartApp(services, '/plans');
+    expect(screen.queryByText('Unsaved draft')).toBeNull();
   });
 });

@@ -7,7 +7,7 @@ import {
 } from '@hangboard/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { Button } from '../../ui/button';
@@ -87,6 +87,8 @@ interface ExerciseFormProps extends SessionProps {
   submitLabel: string;
   onSubmit: (exercise: Exercise) => void;
   onDelete?: () => void;
+  /** Receives each valid edit, and null when the edits are reverted or discarded. */
+  onUnsavedChange?: (exercise: Exercise | null) => void;
   /** Asks before unsaved changes are left behind. */
   hasDiscardPrompt?: boolean;
   /** Puts the intervals above the board. */
@@ -103,6 +105,7 @@ export function ExerciseForm({
   submitLabel,
   onSubmit,
   onDelete,
+  onUnsavedChange,
   hasDiscardPrompt = false,
   isTimingFirst = false,
   children,
@@ -114,15 +117,37 @@ export function ExerciseForm({
     mode: 'onChange',
   });
   const { isDirty } = useFormState({ control: form.control });
-  const { allowLeaving } = useDiscardPrompt(hasDiscardPrompt && isDirty);
+  const { allowLeaving } = useDiscardPrompt(hasDiscardPrompt && isDirty, () =>
+    onUnsavedChange?.(null),
+  );
 
-  function submitExercise(edited: Exercise): void {
+  function applyEdits(edited: Exercise): Exercise {
     const isSameGrip =
       edited.leftGripId === exercise.leftGripId && edited.rightGripId === exercise.rightGripId;
-    allowLeaving();
     // A grip that the user chose replaces the one that the exercise was designed for.
-    onSubmit({ ...exercise, ...edited, targetGrip: isSameGrip ? exercise.targetGrip : undefined });
+    return { ...exercise, ...edited, targetGrip: isSameGrip ? exercise.targetGrip : undefined };
   }
+
+  function submitExercise(edited: Exercise): void {
+    allowLeaving();
+    onSubmit(applyEdits(edited));
+  }
+
+  const reportUnsavedChange = useEffectEvent((hasEdits: boolean) => {
+    if (!onUnsavedChange) return;
+    if (!hasEdits) return onUnsavedChange(null);
+    const edited = formValuesSchema.safeParse(form.getValues()).data;
+    if (edited) onUnsavedChange(applyEdits(edited));
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true, isDirty: true },
+        callback: (state) => reportUnsavedChange(state.isDirty === true),
+      }),
+    [form],
+  );
 
   const deleteButton = onDelete && (
     <IconButton

@@ -4,12 +4,13 @@ import { useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { RADII, SPACING } from '../../ui/tokens';
+import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import type { Board } from '../boards/board-queries';
 import { BoardView } from '../boards/board-view';
@@ -63,6 +64,7 @@ function HandButton({ side, grip, isSelected, onPress }: HandButtonProps): React
 }
 
 export function GripFields({ form, board }: ExerciseFieldsProps & { board: Board }): ReactNode {
+  const styles = useStyles();
   const [leftGripId, rightGripId, handMode = 'both', targetGrip] = useWatch({
     control: form.control,
     name: ['leftGripId', 'rightGripId', 'handMode', 'targetGrip'],
@@ -87,6 +89,11 @@ export function GripFields({ form, board }: ExerciseFieldsProps & { board: Board
     if (singleSide) return setGrip(singleSide, gripId);
     const pair = findGripPair(board.grips, gripId);
     for (const side of BOTH_SIDES) setGrip(side, pair[GRIP_FIELDS[side]]);
+  }
+
+  function clearGrips(): void {
+    for (const side of BOTH_SIDES) setGrip(side, null);
+    setSelectedSide(null);
   }
 
   function changeHandMode(nextHandMode: HandMode): void {
@@ -117,9 +124,22 @@ export function GripFields({ form, board }: ExerciseFieldsProps & { board: Board
         onGripPress={selectGrip}
         maxHeight={BOARD_MAX_HEIGHT}
       />
-      <Text variant="caption" color="textMuted" align="center" aria-live="polite">
-        {getHint()}
-      </Text>
+      <Row gap="md" style={styles.hint}>
+        <Column isFlexible>
+          <Text variant="caption" color="textMuted" aria-live="polite">
+            {getHint()}
+          </Text>
+        </Column>
+        {selectedGripIds.length > 0 && (
+          <Button
+            variant="link"
+            size="small"
+            label="Clear"
+            aria-label="Clear grips"
+            onPress={clearGrips}
+          />
+        )}
+      </Row>
       <Row gap="sm" align="stretch" isWrapping>
         {sides.map((side) => (
           <HandButton
@@ -148,6 +168,8 @@ export function GripFields({ form, board }: ExerciseFieldsProps & { board: Board
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // The row keeps its height when the Clear button appears.
+  hint: { minHeight: TOUCH_TARGET_SIZE, marginVertical: -SPACING.sm },
   hand: {
     flexGrow: 1,
     paddingVertical: SPACING.sm,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Stepper } from '../../ui/stepper';
@@ -27,7 +28,10 @@ const LOAD_MODE_HINTS: Record<LoadMode, string> = {
 
 export function LoadFields({ form }: ExerciseFieldsProps): ReactNode {
   const { control } = form;
-  const [movement, isFeetDown] = useWatch({ control, name: ['movement', 'isFeetDown'] });
+  const [movement, isFeetDown, handMode] = useWatch({
+    control,
+    name: ['movement', 'isFeetDown', 'handMode'],
+  });
   const {
     field: { ref: weightRef, value: addedKg, onChange: changeAddedKg },
     fieldState: weightState,
@@ -50,6 +54,8 @@ export function LoadFields({ form }: ExerciseFieldsProps): ReactNode {
 
   const loadMode = getLoadMode();
   const isLiftedWeight = isLift && loadMode === 'weight';
+  const isUnassistedOneArm =
+    handMode !== 'both' && !isLift && loadMode === 'weight' && addedKg >= 0;
 
   return (
     <Card style={styles.card}>
@@ -85,6 +91,12 @@ export function LoadFields({ form }: ExerciseFieldsProps): ReactNode {
       <Text variant="caption" color="textMuted">
         {isLiftedWeight ? 'Stand and lift the weight by the grip.' : LOAD_MODE_HINTS[loadMode]}
       </Text>
+      {isUnassistedOneArm && (
+        <Banner
+          tone="warning"
+          message="One arm takes your whole weight. Unless you already hang one-armed, take weight off or keep your feet down."
+        />
+      )}
     </Card>
   );
 }

@@ -57,7 +57,7 @@ export function TimingFields({ form }: ExerciseFieldsProps): ReactNode {
         form={form}
         name="reps"
         label="Reps"
-        hint={handMode === 'alternating' ? 'Left and right together' : undefined}
+        hint={handMode === 'alternating' ? 'Left plus right' : undefined}
       />
       <TimingStepper form={form} name="sets" label="Sets" />
       <TimingStepper form={form} name="setRestSec" label="Set rest" format="duration" step={15} />

@@ -1,6 +1,8 @@
-import { formatBoardName } from '@hangboard/core';
+import { formatBoardName, hasTwoHandedGrip } from '@hangboard/core';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
@@ -16,6 +18,7 @@ interface BoardStepProps {
 }
 
 export function BoardStep({ board, onChooseAnother }: BoardStepProps): ReactNode {
+  const router = useRouter();
   return (
     <>
       <StepHeading title="Is this your board?" hint="Every hang gets a grip that suits it." />
@@ -23,6 +26,21 @@ export function BoardStep({ board, onChooseAnother }: BoardStepProps): ReactNode
         <BoardView board={board} maxHeight={BOARD_MAX_HEIGHT} />
         <Text variant="headline">{formatBoardName(board)}</Text>
       </Card>
+      {!hasTwoHandedGrip(board.grips) && (
+        <Banner
+          title="One hand at a time"
+          message="This board has no grip or pair for both hands, so your plan will use no-hangs: you stand and lift by the grip."
+        >
+          {!board.isBuiltIn && (
+            <Button
+              variant="link"
+              size="small"
+              label="Mark grips for both hands"
+              onPress={() => router.navigate(`/boards/${board.id}/edit`)}
+            />
+          )}
+        </Banner>
+      )}
       <Button variant="secondary" label="Choose another board" onPress={onChooseAnother} />
     </>
   );

@@ -86,6 +86,33 @@ describe('Generator', () => {
     );
   });
 
+  it('lets the user choose skipped grips later, in the editor', async () => {
+    await renderOnUnmeasuredBoard();
+    await answerQuestions();
+    await press('Use these grips');
+    await press('Continue without');
+
+    await press('Choose grips');
+    await press(/^Grip 4, left/);
+    await press(/^Grip 5, left/);
+    await press('Use these grips');
+
+    expect(screen.getByRole('button', { name: 'Save plan' })).toBeOnTheScreen();
+    expect(screen.queryByText('No grip chosen')).toBeNull();
+  });
+
+  it('keeps the answers when storing the draft fails', async () => {
+    const { connection } = await renderApp({ url: '/generate' });
+    connection.failStatements(/insert into "local_values"/);
+    await answerQuestions();
+    await press('OK');
+    connection.failStatements(null);
+
+    await press('Build my plan');
+
+    expect(screen.getByText('18 sessions')).toBeOnTheScreen();
+  });
+
   it('warns before continuing without a grip', async () => {
     await renderOnUnmeasuredBoard();
     await answerQuestions();

@@ -1,4 +1,9 @@
-import { generatePlan, type GeneratorAnswers, type PlanDraft } from '@hangboard/core';
+import {
+  generatePlan,
+  type GeneratorAnswers,
+  hasMissingGrips,
+  type PlanDraft,
+} from '@hangboard/core';
 import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -25,10 +30,6 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 function isComplete(answers: Partial<GeneratorAnswers>): answers is GeneratorAnswers {
   return ANSWER_KEYS.every((key) => answers[key] !== undefined);
-}
-
-function hasMissingGrips({ sessions }: PlanDraft): boolean {
-  return sessions.some(({ exercises }) => exercises.some(({ leftGripId }) => leftGripId === null));
 }
 
 export function GeneratorScreen(): ReactNode {

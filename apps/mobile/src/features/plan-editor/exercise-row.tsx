@@ -6,7 +6,6 @@ import {
   MAX_EXERCISES_PER_SESSION,
   moveExercise,
   removeExercise,
-  type Session,
 } from '@hangboard/core';
 import { useRouter } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
@@ -14,7 +13,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { useServices } from '../../services/services-context';
 import { ActionSheet } from '../../ui/action-sheet';
@@ -25,29 +24,37 @@ import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { ExerciseDescription } from '../exercises/exercise-description';
 import { formatExerciseTitle } from '../exercises/exercise-labels';
-import { usePlanEditor } from './editor-context';
+import { usePlanEditorActions } from './editor-context';
 
 interface ExerciseRowProps {
-  session: Session;
+  sessionId: string;
   exercise: Exercise;
+  index: number;
+  /** The number of exercises in the session. */
+  exerciseCount: number;
   grips: readonly Grip[];
 }
 
-export function ExerciseRow({ session, exercise, grips }: ExerciseRowProps): ReactNode {
+export const ExerciseRow = memo(function ExerciseRow({
+  sessionId,
+  exercise,
+  index,
+  exerciseCount,
+  grips,
+}: ExerciseRowProps): ReactNode {
   const styles = useStyles();
   const router = useRouter();
   const { createId } = useServices();
-  const { plan, editPlan } = usePlanEditor();
+  const { planId, editPlan } = usePlanEditorActions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const key = { sessionId: session.id, exerciseId: exercise.id };
-  const index = session.exercises.indexOf(exercise);
+  const key = { sessionId, exerciseId: exercise.id };
 
   return (
     <Row style={styles.row}>
       <Touchable
         style={styles.description}
         onPress={() =>
-          router.navigate({ pathname: `/plan-editor/${plan.id}/exercise`, params: key })
+          router.navigate({ pathname: `/plan-editor/${planId}/exercise`, params: key })
         }
       >
         <ExerciseDescription exercise={exercise} grips={grips} />
@@ -65,7 +72,7 @@ export function ExerciseRow({ session, exercise, grips }: ExerciseRowProps): Rea
           title={formatExerciseTitle(exercise, findExerciseGrips(exercise, grips))}
           onDismiss={() => setIsMenuOpen(false)}
           actions={[
-            session.exercises.length < MAX_EXERCISES_PER_SESSION && {
+            exerciseCount < MAX_EXERCISES_PER_SESSION && {
               title: 'Duplicate',
               icon: Copy,
               onPress: () => editPlan((draft) => duplicateExercise(draft, key, createId)),
@@ -75,7 +82,7 @@ export function ExerciseRow({ session, exercise, grips }: ExerciseRowProps): Rea
               icon: ArrowUp,
               onPress: () => editPlan((draft) => moveExercise(draft, key, -1)),
             },
-            index < session.exercises.length - 1 && {
+            index < exerciseCount - 1 && {
               title: 'Move down',
               icon: ArrowDown,
               onPress: () => editPlan((draft) => moveExercise(draft, key, 1)),
@@ -91,7 +98,7 @@ export function ExerciseRow({ session, exercise, grips }: ExerciseRowProps): Rea
       )}
     </Row>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   row: { borderBottomWidth: 1, borderBottomColor: colors.border },

@@ -1,4 +1,4 @@
-import { createExercise, putExercise, removeExercise } from '@hangboard/core';
+import { createExercise, type Exercise, putExercise, removeExercise } from '@hangboard/core';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 
@@ -21,7 +21,7 @@ export function ExerciseScreen(): ReactNode {
   }>();
   const goBack = useGoBack();
   const { createId } = useServices();
-  const { plan, editPlan } = usePlanEditor();
+  const { plan, hasChanges, editPlan, draftWriter } = usePlanEditor();
   const boardQuery = useBoard(plan.boardId);
   // The screen keeps showing the session as it found it while it slides away after an edit.
   const [exercises] = useState(plan.sessions.find(({ id }) => id === sessionId)?.exercises);
@@ -49,6 +49,14 @@ export function ExerciseScreen(): ReactNode {
     goBack();
   };
 
+  /** The stored draft includes the open form, so that its values survive a termination. */
+  function storeUnsavedExercise(edited: Exercise | null): void {
+    if (isClosed.current) return;
+    if (edited) draftWriter.scheduleWrite(putExercise(plan, sessionId, edited));
+    else if (hasChanges) draftWriter.scheduleWrite(plan);
+    else draftWriter.discardDraft();
+  }
+
   return (
     <>
       <Stack.Screen options={{ animation: 'slide_from_bottom' }} />
@@ -59,6 +67,7 @@ export function ExerciseScreen(): ReactNode {
         precedingExercises={exercises.slice(0, index)}
         followingExercises={exercises.slice(index + 1)}
         hasDiscardPrompt
+        onUnsavedChange={storeUnsavedExercise}
         submitLabel="Save exercise"
         onSubmit={(edited) => editAndClose((draft) => putExercise(draft, sessionId, edited))}
         onDelete={

@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { usePlanEditor } from './editor-context';
+import { usePlanEditorActions } from './editor-context';
 
 /** A board can be deleted while only a draft uses it. */
 export function MissingBoardBanner(): ReactNode {
   const router = useRouter();
-  const { plan } = usePlanEditor();
+  const { planId } = usePlanEditorActions();
   return (
     <Banner tone="error" message="This plan's board is no longer on this phone.">
       <Button
         variant="link"
         size="small"
         label="Choose a board"
-        onPress={() => router.navigate(`/plan-editor/${plan.id}/board`)}
+        onPress={() => router.navigate(`/plan-editor/${planId}/board`)}
       />
     </Banner>
   );

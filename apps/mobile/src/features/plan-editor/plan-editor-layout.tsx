@@ -7,7 +7,7 @@ import {
   undoEdit,
 } from '@hangboard/core';
 import { Stack, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useId, useState } from 'react';
+import { type ReactNode, useEffect, useId, useMemo, useRef, useState } from 'react';
 
 import type { DatabaseReader } from '../../database/database';
 import { useDatabaseQuery } from '../../database/database-hooks';
@@ -19,7 +19,11 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { useDefaultBoard } from '../boards/board-queries';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { readDraft, type StoredDraft } from './draft-store';
-import { type PlanEditor, PlanEditorContext } from './editor-context';
+import {
+  type PlanEditorActions,
+  PlanEditorActionsContext,
+  PlanEditorStateContext,
+} from './editor-context';
 import { useDraftWriter } from './use-draft-writer';
 
 const INITIAL_PLAN_NAME = 'My plan';
@@ -39,14 +43,20 @@ async function readInitialDraft(
   return plan && { plan, baseUpdatedAt: plan.updatedAt, hasChanges: false };
 }
 
-interface EditorStackProps {
+interface PlanEditorProviderProps {
   planId: string;
   /** Null starts a new plan on the board `defaultBoardId`. */
   storedDraft: InitialDraft | null;
   defaultBoardId: string;
+  children: ReactNode;
 }
 
-function EditorStack({ planId, storedDraft, defaultBoardId }: EditorStackProps): ReactNode {
+function PlanEditorProvider({
+  planId,
+  storedDraft,
+  defaultBoardId,
+  children,
+}: PlanEditorProviderProps): ReactNode {
   const { clock, createId } = useServices();
   const [initialDraft] = useState((): InitialDraft => {
     if (storedDraft) return storedDraft;
@@ -61,22 +71,37 @@ function EditorStack({ planId, storedDraft, defaultBoardId }: EditorStackProps):
   const { baseUpdatedAt } = initialDraft;
   const plan = history.present;
   const hasChanges = initialDraft.hasChanges || plan !== initialDraft.plan;
-  const draftWriter = useDraftWriter({ plan, baseUpdatedAt }, hasChanges);
+  const canUndo = history.past.length > 0;
+  const draftWriter = useDraftWriter(planId, baseUpdatedAt);
 
-  const editor: PlanEditor = {
-    ...draftWriter,
-    plan,
-    baseUpdatedAt,
-    hasChanges,
-    canUndo: history.past.length > 0,
-    editPlan: (edit, mergeKey) => setHistory(recordEdit(history, edit(plan), mergeKey)),
-    undo: () => setHistory(undoEdit),
-  };
+  const previousPlan = useRef(plan);
+  useEffect(() => {
+    if (previousPlan.current === plan) return;
+    previousPlan.current = plan;
+    // Undoing every edit leaves nothing to recover.
+    if (hasChanges) draftWriter.scheduleWrite(plan);
+    else draftWriter.discardDraft();
+  }, [draftWriter, hasChanges, plan]);
+
+  const actions = useMemo(
+    (): PlanEditorActions => ({
+      planId,
+      draftWriter,
+      editPlan: (edit, mergeKey) =>
+        setHistory((current) => recordEdit(current, edit(current.present), mergeKey)),
+      undo: () => setHistory(undoEdit),
+    }),
+    [draftWriter, planId],
+  );
+  const state = useMemo(
+    () => ({ plan, baseUpdatedAt, hasChanges, canUndo }),
+    [plan, baseUpdatedAt, hasChanges, canUndo],
+  );
 
   return (
-    <PlanEditorContext value={editor}>
-      <Stack screenOptions={{ headerShown: false }} />
-    </PlanEditorContext>
+    <PlanEditorActionsContext value={actions}>
+      <PlanEditorStateContext value={state}>{children}</PlanEditorStateContext>
+    </PlanEditorActionsContext>
   );
 }
 
@@ -103,11 +128,13 @@ export function PlanEditorLayout(): ReactNode {
     );
   }
   return (
-    <EditorStack
+    <PlanEditorProvider
       key={planId}
       planId={planId}
       storedDraft={draftQuery.data}
       defaultBoardId={defaultBoardQuery.data.id}
-    />
+    >
+      <Stack screenOptions={{ headerShown: false }} />
+    </PlanEditorProvider>
   );
 }

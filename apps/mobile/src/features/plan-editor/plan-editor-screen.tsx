@@ -1,10 +1,11 @@
-import { formatBoardName, listWeekVolumes, nameSchema } from '@hangboard/core';
+import { formatBoardName, hasMissingGrips, listWeekVolumes, nameSchema } from '@hangboard/core';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { formatCount } from '../../ui/formatters';
 import { IconButton } from '../../ui/icon-button';
@@ -44,10 +45,10 @@ export function PlanEditorScreen(): ReactNode {
     router.navigate(`/plan-editor/${plan.id}/board`);
   }
 
-  function scrollToInitialSession(y: number): void {
+  const scrollToInitialSession = useCallback((y: number) => {
     if (!hasScrolledToSession.current) scrollView.current?.scrollTo({ y });
     hasScrolledToSession.current = true;
-  }
+  }, []);
 
   function saveIfValid(): void {
     if (nameError) nameInput.current?.focus();
@@ -77,6 +78,16 @@ export function PlanEditorScreen(): ReactNode {
         returnKeyType="done"
       />
       {board === null && <MissingBoardBanner />}
+      {board && hasMissingGrips(plan) && (
+        <Banner tone="warning" message="Some exercises have no grip yet.">
+          <Button
+            variant="link"
+            size="small"
+            label="Choose grips"
+            onPress={() => router.navigate(`/plan-editor/${plan.id}/grips`)}
+          />
+        </Banner>
+      )}
       <RowGroup>
         <ListRow
           title="Board"

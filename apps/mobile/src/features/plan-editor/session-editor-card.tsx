@@ -4,8 +4,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { memo, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -18,7 +18,7 @@ import { IntervalProfile } from '../exercises/interval-profile';
 import { formatSessionSummary } from '../plans/plan-labels';
 import { useSettings } from '../settings/settings';
 import { CopyExercisesSheet } from './copy-exercises-sheet';
-import { usePlanEditor } from './editor-context';
+import { usePlanEditorActions } from './editor-context';
 import { ExerciseRow } from './exercise-row';
 import { SessionMenu } from './session-menu';
 
@@ -29,7 +29,7 @@ interface SessionProps {
 
 function AddButtons({ session, grips }: SessionProps): ReactNode {
   const router = useRouter();
-  const { plan } = usePlanEditor();
+  const { planId } = usePlanEditorActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (session.exercises.length >= MAX_EXERCISES_PER_SESSION) {
@@ -49,7 +49,7 @@ function AddButtons({ session, grips }: SessionProps): ReactNode {
         style={styles.addButton}
         onPress={() =>
           router.navigate({
-            pathname: `/plan-editor/${plan.id}/exercise`,
+            pathname: `/plan-editor/${planId}/exercise`,
             params: { sessionId: session.id },
           })
         }
@@ -75,15 +75,17 @@ function AddButtons({ session, grips }: SessionProps): ReactNode {
 
 interface SessionEditorCardProps extends SessionProps {
   isExpanded: boolean;
-  onToggle: () => void;
-  onLayout: ViewProps['onLayout'];
+  /** Receives the id of the session to expand, or null to collapse this one. */
+  onExpand: (sessionId: string | null) => void;
+  /** Receives the offset of the card in its parent. */
+  onLayout?: (y: number) => void;
 }
 
-export function SessionEditorCard({
+export const SessionEditorCard = memo(function SessionEditorCard({
   session,
   grips,
   isExpanded,
-  onToggle,
+  onExpand,
   onLayout,
 }: SessionEditorCardProps): ReactNode {
   const colors = useColors();
@@ -92,9 +94,13 @@ export function SessionEditorCard({
   const hasExercises = session.exercises.length > 0;
 
   return (
-    <Card onLayout={onLayout}>
+    <Card onLayout={onLayout && (({ nativeEvent }) => onLayout(nativeEvent.layout.y))}>
       <Row gap="sm">
-        <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={() => onExpand(isExpanded ? null : session.id)}
+          style={styles.header}
+        >
           <Column isFlexible>
             <Text variant="headline">{session.title}</Text>
             <Text variant="caption" color="textMuted">
@@ -108,15 +114,22 @@ export function SessionEditorCard({
       {hasExercises && <IntervalProfile exercises={session.exercises} height={22} />}
       {isExpanded && hasExercises && (
         <View>
-          {session.exercises.map((exercise) => (
-            <ExerciseRow key={exercise.id} session={session} exercise={exercise} grips={grips} />
+          {session.exercises.map((exercise, index) => (
+            <ExerciseRow
+              key={exercise.id}
+              sessionId={session.id}
+              exercise={exercise}
+              index={index}
+              exerciseCount={session.exercises.length}
+              grips={grips}
+            />
           ))}
         </View>
       )}
       {isExpanded && <AddButtons session={session} grips={grips} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

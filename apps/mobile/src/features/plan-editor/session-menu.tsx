@@ -25,13 +25,12 @@ import { Sheet } from '../../ui/sheet';
 import { TextField } from '../../ui/text-field';
 import { usePlanEditor } from './editor-context';
 
-function RenameSheet({
-  session,
-  onDismiss,
-}: {
+interface SessionSheetProps {
   session: Session;
   onDismiss: () => void;
-}): ReactNode {
+}
+
+function RenameSheet({ session, onDismiss }: SessionSheetProps): ReactNode {
   const { editPlan } = usePlanEditor();
   const [text, setText] = useState(session.title);
   const { data: title, error } = nameSchema.safeParse(text.trim());
@@ -61,12 +60,57 @@ function RenameSheet({
   );
 }
 
-export function SessionMenu({ session }: { session: Session }): ReactNode {
+function SessionActionSheet({
+  session,
+  onRename,
+  onDismiss,
+}: SessionSheetProps & { onRename: () => void }): ReactNode {
   const { createId } = useServices();
   const { plan, editPlan } = usePlanEditor();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
   const weekSessions = listWeekSessions(plan, session.week);
   const { id, isDeload } = session;
+
+  return (
+    <ActionSheet
+      title={session.title}
+      onDismiss={onDismiss}
+      actions={[
+        { title: 'Rename', icon: Pencil, onPress: onRename },
+        weekSessions.length < PLAN_LIMITS.sessionsPerWeek.max && {
+          title: 'Duplicate',
+          icon: Copy,
+          onPress: () => editPlan((draft) => duplicateSession(draft, id, createId)),
+        },
+        session !== weekSessions[0] && {
+          title: 'Move up',
+          icon: ArrowUp,
+          onPress: () => editPlan((draft) => moveSession(draft, id, -1)),
+        },
+        session !== weekSessions.at(-1) && {
+          title: 'Move down',
+          icon: ArrowDown,
+          onPress: () => editPlan((draft) => moveSession(draft, id, 1)),
+        },
+        {
+          title: isDeload ? 'Mark as a normal session' : 'Mark as a deload',
+          subtitle: "A deload is a lighter session. It won't raise your loads.",
+          icon: Feather,
+          onPress: () => editPlan((draft) => updateSession(draft, id, { isDeload: !isDeload })),
+        },
+        {
+          title: 'Delete session',
+          icon: Trash,
+          isDestructive: true,
+          onPress: () => editPlan((draft) => removeSession(draft, id)),
+        },
+      ]}
+    />
+  );
+}
+
+export function SessionMenu({ session }: { session: Session }): ReactNode {
+  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
+  const sheetProps = { session, onDismiss: () => setOpenSheet(null) };
 
   return (
     <>
@@ -76,44 +120,9 @@ export function SessionMenu({ session }: { session: Session }): ReactNode {
         backgroundColor="surfaceRaised"
         onPress={() => setOpenSheet('menu')}
       />
-      {openSheet === 'rename' && (
-        <RenameSheet session={session} onDismiss={() => setOpenSheet(null)} />
-      )}
+      {openSheet === 'rename' && <RenameSheet {...sheetProps} />}
       {openSheet === 'menu' && (
-        <ActionSheet
-          title={session.title}
-          onDismiss={() => setOpenSheet(null)}
-          actions={[
-            { title: 'Rename', icon: Pencil, onPress: () => setOpenSheet('rename') },
-            weekSessions.length < PLAN_LIMITS.sessionsPerWeek.max && {
-              title: 'Duplicate',
-              icon: Copy,
-              onPress: () => editPlan((draft) => duplicateSession(draft, id, createId)),
-            },
-            session !== weekSessions[0] && {
-              title: 'Move up',
-              icon: ArrowUp,
-              onPress: () => editPlan((draft) => moveSession(draft, id, -1)),
-            },
-            session !== weekSessions.at(-1) && {
-              title: 'Move down',
-              icon: ArrowDown,
-              onPress: () => editPlan((draft) => moveSession(draft, id, 1)),
-            },
-            {
-              title: isDeload ? 'Mark as a normal session' : 'Mark as a deload',
-              subtitle: "A deload is a lighter session. It won't raise your loads.",
-              icon: Feather,
-              onPress: () => editPlan((draft) => updateSession(draft, id, { isDeload: !isDeload })),
-            },
-            {
-              title: 'Delete session',
-              icon: Trash,
-              isDestructive: true,
-              onPress: () => editPlan((draft) => removeSession(draft, id)),
-            },
-          ]}
-        />
+        <SessionActionSheet {...sheetProps} onRename={() => setOpenSheet('rename')} />
       )}
     </>
   );

@@ -1,57 +1,75 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import type { PlanDraft } from '@hangboard/core';
+import { useEffect, useState } from 'react';
 
 import { useDatabaseMutation } from '../../database/database-hooks';
 import { useServices } from '../../services/services-context';
-import { deleteDraft, type StoredDraft, writeDraft } from './draft-store';
+import { deleteDraft, writeDraft } from './draft-store';
 
 const DRAFT_WRITE_DELAY_MS = 500;
 
 export interface DraftWriter {
+  /** Stores `plan` after a pause in editing, in place of any pending write. */
+  scheduleWrite: (plan: PlanDraft) => void;
   /** Performs the pending write now. */
-  flushDraftWrite: () => void;
-  cancelDraftWrite: () => void;
+  flushWrite: () => void;
+  cancelWrite: () => void;
+  /** Cancels the pending write and deletes the stored draft. */
+  discardDraft: () => void;
+}
+
+function createDraftWriter(
+  storePlan: (plan: PlanDraft) => void,
+  removeDraft: () => void,
+): DraftWriter {
+  let pendingWrite: { plan: PlanDraft; timeout: ReturnType<typeof setTimeout> } | undefined;
+
+  function cancelWrite(): void {
+    clearTimeout(pendingWrite?.timeout);
+    pendingWrite = undefined;
+  }
+
+  function flushWrite(): void {
+    if (pendingWrite) storePlan(pendingWrite.plan);
+    cancelWrite();
+  }
+
+  return {
+    cancelWrite,
+    flushWrite,
+    scheduleWrite(plan) {
+      cancelWrite();
+      pendingWrite = { plan, timeout: setTimeout(flushWrite, DRAFT_WRITE_DELAY_MS) };
+    },
+    discardDraft() {
+      cancelWrite();
+      removeDraft();
+    },
+  };
 }
 
 /**
- * Stores `draft` after a pause in editing, and at once when the app leaves the foreground, where
- * it can be terminated without notice.
+ * Returns the writer of one draft; its arguments must not change. A pending write is performed at
+ * once when the app leaves the foreground, where it can be terminated without notice.
  */
-export function useDraftWriter(draft: StoredDraft, hasChanges: boolean): DraftWriter {
+export function useDraftWriter(planId: string, baseUpdatedAt: string | null): DraftWriter {
   const { appState } = useServices();
   const { mutate: storeDraft } = useDatabaseMutation(writeDraft);
   const { mutate: removeDraft } = useDatabaseMutation(deleteDraft);
-  const previousPlan = useRef(draft.plan);
-  const pendingTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  function cancelDraftWrite(): void {
-    clearTimeout(pendingTimeout.current);
-    pendingTimeout.current = undefined;
-  }
-
-  function flushDraftWrite(): void {
-    if (pendingTimeout.current === undefined) return;
-    cancelDraftWrite();
-    storeDraft(draft);
-  }
-
-  const flushLatestDraft = useEffectEvent(flushDraftWrite);
-
-  useEffect(() => {
-    if (previousPlan.current === draft.plan) return;
-    previousPlan.current = draft.plan;
-    // Undoing every edit leaves nothing to recover.
-    if (!hasChanges) return removeDraft(draft.plan.id);
-    pendingTimeout.current = setTimeout(() => flushLatestDraft(), DRAFT_WRITE_DELAY_MS);
-    return cancelDraftWrite;
-  }, [draft.plan, hasChanges, removeDraft]);
+  const [writer] = useState(() =>
+    createDraftWriter(
+      (plan) => storeDraft({ plan, baseUpdatedAt }),
+      () => removeDraft(planId),
+    ),
+  );
 
   useEffect(
     () =>
       appState.subscribe((isForeground) => {
-        if (!isForeground) flushLatestDraft();
+        if (!isForeground) writer.flushWrite();
       }),
-    [appState],
+    [appState, writer],
   );
+  useEffect(() => writer.cancelWrite, [writer]);
 
-  return { flushDraftWrite, cancelDraftWrite };
+  return writer;
 }

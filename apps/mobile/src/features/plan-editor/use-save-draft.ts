@@ -8,7 +8,6 @@ import { useDialogs } from '../../ui/dialogs';
 import { useDiscardPrompt } from '../../ui/use-discard-prompt';
 import { useGoBack } from '../../ui/use-go-back';
 import { useOfferTargetDays } from '../habits/use-offer-target-days';
-import { deleteDraft } from './draft-store';
 import { usePlanEditor } from './editor-context';
 import { saveDraft, type SaveDraftInput, type SaveDraftResult } from './save-draft';
 
@@ -20,14 +19,10 @@ export function useSaveDraft(): { save: () => void; isSaving: boolean } {
   const { createId } = useServices();
   const { askChoice } = useDialogs();
   const offerTargetDays = useOfferTargetDays();
-  const { plan, baseUpdatedAt, hasChanges, flushDraftWrite, cancelDraftWrite } = usePlanEditor();
+  const { plan, baseUpdatedAt, hasChanges, draftWriter } = usePlanEditor();
   const { mutate: storePlan, isPending: isSaving } = useDatabaseMutation(saveDraft);
-  const { mutate: discardDraft } = useDatabaseMutation(deleteDraft);
   const isSubmitted = useRef(false);
-  const { allowLeaving } = useDiscardPrompt(hasChanges, () => {
-    cancelDraftWrite();
-    discardDraft(plan.id);
-  });
+  const { allowLeaving } = useDiscardPrompt(hasChanges, draftWriter.discardDraft);
 
   async function resolveConflict(): Promise<void> {
     isSubmitted.current = false;
@@ -58,7 +53,7 @@ export function useSaveDraft(): { save: () => void; isSaving: boolean } {
     if (baseUpdatedAt !== null && !hasChanges) return goBack();
     isSubmitted.current = true;
     // The draft is written first, so that it survives a failed save and cannot follow a good one.
-    flushDraftWrite();
+    draftWriter.flushWrite();
     storePlan(
       { plan: { ...plan, name: plan.name.trim() }, baseUpdatedAt, onConflict, today, createId },
       { onSuccess: handleResult, onError: () => (isSubmitted.current = false) },

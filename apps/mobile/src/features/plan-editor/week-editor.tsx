@@ -91,10 +91,8 @@ export function WeekEditor({
           session={session}
           grips={grips}
           isExpanded={session === expandedSession}
-          onLayout={({ nativeEvent }) => {
-            if (session.id === initialSessionId) onInitialSessionLayout(nativeEvent.layout.y);
-          }}
-          onToggle={() => setSelectedSessionId(session === expandedSession ? null : session.id)}
+          onLayout={session.id === initialSessionId ? onInitialSessionLayout : undefined}
+          onExpand={setSelectedSessionId}
         />
       ))}
       {sessions.length < PLAN_LIMITS.sessionsPerWeek.max && (

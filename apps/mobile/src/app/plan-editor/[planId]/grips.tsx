@@ -1,0 +1,1 @@
+export { DraftGripsScreen as default } from '../../../features/plan-editor/draft-grips-screen';
