@@ -32,7 +32,7 @@ function startMetro(
 ): ChildProcess {
   return startProcess(
     [EXPO_CLI_PATH, 'start', `apps/mobile/dev/${entry}`, '--dev-client', '--port', String(port)],
-    { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: apiUrl },
+    { EXPO_OFFLINE: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', EXPO_PUBLIC_API_URL: apiUrl },
     stdio,
   );
 }

@@ -43,7 +43,7 @@ export async function typeText(label: string | RegExp, text: string): Promise<vo
 }
 
 /** Starts the app on `services`, as after a process restart if it was running. */
-export async function launchApp(services: TestServices, url = '/'): Promise<void> {
+async function launchApp(services: TestServices, url = '/'): Promise<void> {
   function Wrapper({ children }: { children: ReactNode }) {
     return <ServicesContext value={services}>{children}</ServicesContext>;
   }

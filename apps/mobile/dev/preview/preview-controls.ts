@@ -4,11 +4,13 @@ import { router } from 'expo-router';
 import { listRecords } from '../../src/database/record-store';
 import type { DevServices } from '../dev-services';
 import { type Seed, seedApp } from '../seed-app';
+import { importDatabase } from './import-database';
 
 /** What end-to-end tests, screenshots and benchmarks call in the page. */
 interface PreviewControls {
   loadServices: () => Promise<DevServices>;
   seedApp: (seed: Seed) => Promise<void>;
+  importDatabase: (url: string) => Promise<void>;
   listRecords: (collection: CollectionName) => Promise<unknown[]>;
   navigate: (path: string) => void;
 }
@@ -21,6 +23,7 @@ export function exposePreviewControls(loadServices: () => Promise<DevServices>):
   globalThis.previewControls = {
     loadServices,
     seedApp: async (seed) => seedApp(await loadServices(), seed),
+    importDatabase,
     listRecords: async (collection) => listRecords((await loadServices()).database, collection),
     navigate: (path) => router.navigate(path),
   };

@@ -2,7 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqliteConnection } from './sqlite-connection';
 
-const DATABASE_FILE_NAME = 'hangboard.db';
+export const DATABASE_FILE_NAME = 'hangboard.db';
 
 /** Uses the asynchronous API, which runs statements off the JavaScript thread. */
 export async function openExpoSqliteConnection(): Promise<SqliteConnection> {

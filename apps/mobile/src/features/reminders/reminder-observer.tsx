@@ -30,7 +30,10 @@ export function ReminderObserver(): ReactNode {
   useDatabaseObserver(REMINDER_TOPICS, rescheduleReminders);
 
   const openReminderPath = useEffectEvent((path: string) => {
-    if (!isWorkoutPath(pathname)) router.navigate(path);
+    if (isWorkoutPath(pathname)) return;
+    // `navigate` would stack a second set of tabs on an open screen.
+    if (path === '/' && router.canDismiss()) router.dismissAll();
+    router.navigate(path);
   });
   useEffect(
     () => notifications.subscribeToReminderTaps((path) => openReminderPath(path)),
