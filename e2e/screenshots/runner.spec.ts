@@ -1,3 +1,4 @@
+import { getGripPair } from '@hangboard/boards/testing';
 import type { Exercise } from '@hangboard/core';
 import { buildExercise, buildWorkout, buildWorkoutExercise } from '@hangboard/core/testing';
 import { expect, type Page, test } from '@playwright/test';
@@ -6,7 +7,7 @@ import type { FakeBackgroundAudioService } from '../../apps/mobile/dev/fakes/fak
 import type { Seed } from '../../apps/mobile/dev/seed-app';
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
-import { buildWorkoutSeed, getGripPair } from '../../apps/mobile/test/workout-seed';
+import { buildWorkoutSeed } from '../support/workout-seed';
 
 const MAX_HANGS = buildExercise({
   ...getGripPair(10),

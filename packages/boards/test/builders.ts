@@ -1,3 +1,5 @@
+import { findGripPair, type GripPair } from '@hangboard/core';
+import { findBuiltInBoard, INITIAL_BOARD_ID } from '../src';
 import type { CustomBoard } from '@hangboard/core';
 import {
   buildExercise,
@@ -49,4 +51,12 @@ export function buildPlanOnBoard(board: CustomBoard) {
   const gripId = board.grips[0]?.id ?? null;
   const exercise = buildExercise({ leftGripId: gripId, rightGripId: gripId });
   return buildPlan({ boardId: board.id, sessions: [buildSession({ exercises: [exercise] })] });
+}
+
+/** Returns the ids of the grips with `gripNumber` on the Beastmaker 1000. */
+export function getGripPair(gripNumber: number): GripPair {
+  const grips = findBuiltInBoard(INITIAL_BOARD_ID)?.grips ?? [];
+  const grip = grips.find(({ number }) => number === gripNumber);
+  if (!grip) throw new RangeError(`gripNumber must be on the board, received ${gripNumber}`);
+  return findGripPair(grips, grip.id);
 }

@@ -1,4 +1,5 @@
 import {
+  ACTIVE_PLAN_RECORD_ID,
   advanceRunner,
   createRunnerProgram,
   createRunnerState,
@@ -6,7 +7,7 @@ import {
   type RunnerExercise,
   type RunnerSession,
 } from '../src';
-import { buildExercise, createTestId } from './builders';
+import { buildExercise, buildPlan, buildSession, createTestId } from './builders';
 
 export const SHORT_EXERCISE = buildExercise({ hangSec: 5, restSec: 3, reps: 2, sets: 1 });
 /** Sets start at 0, 237 and 474 s. */
@@ -45,4 +46,23 @@ export function runSession(session: RunnerSession, elapsedSec: number) {
   let state = createRunnerState(program);
   for (let second = 0; second < elapsedSec; second++) state = advanceRunner(program, state, 1000);
   return { program, state };
+}
+
+/** An active plan whose one session has `exercises` and is due every day. */
+export function buildDailyPlanRecords(exercises: Exercise[]) {
+  const plan = buildPlan({ sessions: [buildSession({ exercises })] });
+  const record = { updatedAt: plan.updatedAt, deleted: false };
+  return {
+    plans: [plan],
+    activePlan: [{ ...record, id: ACTIVE_PLAN_RECORD_ID, activePlanId: plan.id }],
+    planSchedules: [
+      {
+        ...record,
+        id: plan.id,
+        startDate: '2027-01-11',
+        trainingWeekdays: [0, 1, 2, 3, 4, 5, 6],
+        skippedSessionIds: [],
+      },
+    ],
+  };
 }

@@ -5,7 +5,7 @@ import type { ExerciseGrips, GripSnapshot } from '../workouts';
 const FULL_HAND_FINGER_COUNT = 4;
 
 /** A grip, reduced to what makes two grips on any boards comparable. */
-export interface SeriesGrip extends Omit<GripSnapshot, 'number'> {
+interface SeriesGrip extends Omit<GripSnapshot, 'number'> {
   /** Set only when `depthMm` is unknown, because nothing else tells two such grips apart. */
   number: number | null;
 }

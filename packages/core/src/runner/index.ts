@@ -1,6 +1,6 @@
 export * from './advance-runner';
 export * from './create-workout-draft';
-export { getHangHand, getMovementCommand, listHeldGrips } from './cue-text';
+export { getHangHand, getMovementCommand } from './cue-text';
 export * from './cues';
 export * from './hard-session';
 export * from './max-test';

@@ -1,6 +1,6 @@
 import type { Exercise } from '../plans';
 
-export type PhaseType = 'prepare' | 'hang' | 'rest' | 'setRest';
+type PhaseType = 'prepare' | 'hang' | 'rest' | 'setRest';
 
 export interface Phase {
   type: PhaseType;

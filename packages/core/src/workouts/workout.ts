@@ -23,7 +23,7 @@ export const BODY_WEIGHT_KG_RANGE = { min: 20, max: 250 };
 export const bodyWeightKgSchema = createDecimalSchema(BODY_WEIGHT_KG_RANGE, 'kg');
 
 /** A copy of a grip, so that editing or deleting its board never changes a workout. */
-export const gripSnapshotSchema = gripSchema.pick({
+const gripSnapshotSchema = gripSchema.pick({
   number: true,
   type: true,
   depthMm: true,
@@ -34,7 +34,7 @@ export type GripSnapshot = z.infer<typeof gripSnapshotSchema>;
 const repCountSchema = z.int().min(0).max(EXERCISE_LIMITS.reps.max);
 
 /** The result of one set. A set with alternating hands has one entry for each hand. */
-export const workoutSetSchema = z.object({
+const workoutSetSchema = z.object({
   setIndex: z.int().min(0),
   hand: handSchema,
   repsPlanned: repCountSchema,

@@ -1,3 +1,4 @@
+import { getGripPair } from '@hangboard/boards/testing';
 import {
   buildActivePlanRecords,
   buildBodyWeight,
@@ -7,7 +8,6 @@ import {
 import { screen } from '@testing-library/react-native';
 
 import { press, renderApp, restartApp, typeText } from '../../../test/render-app';
-import { getGripPair } from '../../../test/workout-seed';
 import { listRecords } from '../../database/record-store';
 import { readCheckpoint } from '../runner/runner-repository';
 

@@ -1,6 +1,11 @@
+import { getGripPair } from '@hangboard/boards/testing';
 import type { Exercise } from '@hangboard/core';
 import { buildExercise, buildWorkout, buildWorkoutExercise } from '@hangboard/core/testing';
-import { REPEATER_EXERCISE, SHORT_EXERCISE } from '@hangboard/core/testing/runner';
+import {
+  buildDailyPlanRecords,
+  REPEATER_EXERCISE,
+  SHORT_EXERCISE,
+} from '@hangboard/core/testing/runner';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -14,11 +19,15 @@ import {
   restartApp,
   typeText,
 } from '../../../test/render-app';
-import { buildWorkoutSeed, getGripPair } from '../../../test/workout-seed';
 import { listRecords } from '../../database/record-store';
 
 async function startSession(exercises: Exercise[], options: Seed & { now?: string } = {}) {
-  const services = await renderApp({ ...buildWorkoutSeed(exercises, options), now: options.now });
+  const services = await renderApp({
+    now: options.now,
+    tier: 'yearly',
+    settings: { leadInSec: 0, weightUnit: 'kg', ...options.settings },
+    records: { ...buildDailyPlanRecords(exercises), ...options.records },
+  });
   await press('Start session');
   return services;
 }
@@ -96,6 +105,14 @@ describe('the timer', () => {
     expect(screen.getByText('Set 2/3')).toBeOnTheScreen();
     expect(screen.getByText('Rep 2/6')).toBeOnTheScreen();
     expect(screen.getByRole('timer')).toHaveTextContent('4');
+  });
+
+  it('warns and keeps counting when the checkpoint cannot be written', async () => {
+    const { connection } = await startSession([SHORT_EXERCISE]);
+    connection.failStatements(/insert/);
+    await runTimer(6);
+    expect(screen.getByText(/^Couldn't store your progress/)).toBeOnTheScreen();
+    expect(screen.getByRole('timer')).toHaveTextContent('2');
   });
 
   it('logs a hang to failure with the time until the tap', async () => {
