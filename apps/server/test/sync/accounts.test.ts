@@ -147,6 +147,15 @@ it('discards a response that arrives after an account switch', async () => {
   expect(await phone.list('plans')).toEqual([]);
 });
 
+it('erases the drafts with the records of a deleted account', async () => {
+  const { phone } = await setUpPhone();
+  const draft = await saveDraft(phone);
+
+  await deleteAccount(phone.services, { keepsRecords: false });
+
+  expect(await readDraft(phone.services.database, draft.plan.id)).toBeNull();
+});
+
 it('adds the records kept from a deleted account to the next one', async () => {
   const { otherEmail, phone, signInAs, listServerRecords } = await setUpPhone();
   const workout = await phone.save('workouts', buildWorkout());

@@ -43,6 +43,16 @@ it('uploads an edit by itself', async () => {
   expect(getServerAccount(services).records.size).toBe(1);
 });
 
+it('uploads an edit by itself after a sign-in in the running app', async () => {
+  const services = await renderApp();
+  await runAndFlush(() => signIn(services));
+
+  await savePlan(services);
+  await waitForUpload();
+
+  expect(getServerAccount(services).records.size).toBe(1);
+});
+
 it('shows a plan from another phone on foreground', async () => {
   const services = await renderApp({ url: '/plans', prepare: signIn });
   uploadFromOtherPhone(services, buildPlan({ name: 'From the tablet' }));

@@ -3,10 +3,12 @@ import { type ReactNode, useEffect, useRef } from 'react';
 
 import type { Transaction } from '../../database/database';
 import { useDatabaseMutation, useLocalValue } from '../../database/database-hooks';
+import { readLocalValue } from '../../database/local-values';
 import { findRecord } from '../../database/record-store';
 import { useServices } from '../../services/services-context';
 import { useDialogs } from '../../ui/dialogs';
 import { discardOrphanedToken } from '../account/account-actions';
+import { STORED_ACCOUNT } from '../account/account-state';
 import { useAccount } from '../account/use-account';
 import { clearRejections } from './outbox';
 import { recoverUnreadableRecords } from './pull-changes';
@@ -15,7 +17,8 @@ import { readSyncState, SYNC_STATE, updateSyncState } from './sync-state';
 
 async function prepareLaunch(transaction: Transaction): Promise<void> {
   await recoverUnreadableRecords(transaction);
-  await clearRejections(transaction);
+  const account = await readLocalValue(transaction, STORED_ACCOUNT);
+  if (account?.status === 'signedIn') await clearRejections(transaction);
 }
 
 /** Returns the names of the conflict copies that still exist, and marks all as reported. */

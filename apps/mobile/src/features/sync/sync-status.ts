@@ -4,6 +4,7 @@ import { isNotNull, isNull, sql } from 'drizzle-orm';
 import type { DatabaseReader } from '../../database/database';
 import { useDatabaseQuery } from '../../database/database-hooks';
 import { BODY_JSON, IS_UNREADABLE, outbox, records } from '../../database/record-tables';
+import { useAccount } from '../account/use-account';
 import { JOINS_RECORD } from './outbox';
 import { readSyncState, SYNC_STATE } from './sync-state';
 
@@ -44,10 +45,13 @@ export async function readSyncStatus(reader: DatabaseReader): Promise<SyncStatus
   };
 }
 
+/** Reads nothing while signed out, when the outbox holds the whole history. */
 export function useSyncStatus(): UseQueryResult<SyncStatus> {
+  const { isSignedIn } = useAccount();
   return useDatabaseQuery({
     queryKey: ['syncStatus'],
     topics: ['outbox', SYNC_STATE.key],
     read: readSyncStatus,
+    enabled: isSignedIn,
   });
 }
