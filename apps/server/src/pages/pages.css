@@ -26,7 +26,7 @@
   --border: #ddd7cd;
   --text: #17191b;
   --text-muted: #5f666c;
-  --accent: #c2410c;
+  --accent: #b83d0a;
   --on-accent: #ffffff;
   --error: #b3261e;
 }

@@ -49,7 +49,7 @@ const NOTICES = {
     tone: 'info',
     title: 'No purchase found',
     message:
-      'Use the store account that you paid with. Moving between iPhone and Android? Sign in on both phones with the same email.',
+      'Use the store account that you paid with. Paid on another kind of phone? Sign in on both with the same email.',
     offersSignIn: true,
   },
 } satisfies Record<string, PurchaseNotice>;
