@@ -1,8 +1,7 @@
 import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-
-import { lanNetwork } from 'lan-network';
+import { networkInterfaces } from 'node:os';
 
 import { loadEnvironment } from '../apps/server/src/environment';
 
@@ -10,11 +9,17 @@ const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
+/** Returns the address at which a phone on the same network reaches this computer. */
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  const lanInterface = addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal);
+  return lanInterface?.address ?? 'localhost';
+}
+
 const environment = loadEnvironment();
 const apiPort = environment.PORT || '3000';
-// A phone reaches this computer by its address on the local network.
-const { address: lanAddress } = await lanNetwork();
-const lanApiUrl = `http://${lanAddress}:${apiPort}`;
+const lanAddress = findLanAddress();
+const lanApiUrl = environment.PUBLIC_URL || `http://${lanAddress}:${apiPort}`;
 
 function startProcess(
   nodeArguments: string[],
@@ -43,7 +48,7 @@ console.log(`Metro for a development build: http://${lanAddress}:${METRO_PORT}`)
 // When PostgreSQL is unreachable the API prints why and exits, and the app runs offline.
 const api = startProcess(
   ['--import', 'tsx', 'apps/server/dev/main.ts'],
-  { PUBLIC_URL: environment.PUBLIC_URL || lanApiUrl },
+  { PUBLIC_URL: lanApiUrl },
   ['ignore', 'inherit', 'inherit'],
 );
 const preview = startMetro('preview', PREVIEW_PORT, `http://localhost:${apiPort}`, [
