@@ -1,6 +1,4 @@
-import { findGripPair, type GripPair } from '@hangboard/core';
-import { findBuiltInBoard, INITIAL_BOARD_ID } from '../src';
-import type { CustomBoard } from '@hangboard/core';
+import { type CustomBoard, findGripPair, type GripPair } from '@hangboard/core';
 import {
   buildExercise,
   buildGrip,
@@ -8,6 +6,8 @@ import {
   buildSession,
   createTestId,
 } from '@hangboard/core/testing';
+
+import { findBuiltInBoard, INITIAL_BOARD_ID } from '../src';
 
 const TIMESTAMP = '2027-01-04T09:00:00.000Z';
 
