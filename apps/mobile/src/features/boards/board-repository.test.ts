@@ -4,6 +4,7 @@ import { findRecord, putRecord, saveRecord } from '../../database/record-store';
 import { archiveRecords } from '../account/account-records';
 import { readDefaultBoard } from './board-queries';
 import { deleteCustomBoard, saveCustomBoard } from './board-repository';
+import { convertToDraft, NEW_BOARD_KEY, writeBoardDraft } from './editor/board-draft';
 import { deleteUnusedPhotos } from './photo-cleanup';
 
 const board = buildCustomBoard();
@@ -51,6 +52,19 @@ describe('deleteUnusedPhotos', () => {
     const services = await createServicesWithPlan();
     await services.photoStore.writePhoto(board.photoFileName, new Uint8Array(1));
     await services.database.write((transaction) => archiveRecords(transaction, 'a@example.com'));
+
+    await deleteUnusedPhotos(services);
+
+    expect(await services.photoStore.listPhotoFileNames()).toEqual([board.photoFileName]);
+  });
+
+  it('keeps the photo of a draft that belongs to a signed-out account', async () => {
+    const services = await createTestServices();
+    await services.photoStore.writePhoto(board.photoFileName, new Uint8Array(1));
+    await services.database.write(async (transaction) => {
+      await writeBoardDraft(transaction, NEW_BOARD_KEY, convertToDraft(board));
+      await archiveRecords(transaction, 'a@example.com');
+    });
 
     await deleteUnusedPhotos(services);
 

@@ -1,9 +1,9 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { useEffect } from 'react';
 
 import type { DatabaseReader } from '../../database/database';
 import { readLocalValue } from '../../database/local-values';
-import { archivedRecords, records } from '../../database/record-tables';
+import { archivedRecords, LOCAL_VALUE_COLLECTION, records } from '../../database/record-tables';
 import type { Services } from '../../services/services';
 import { useServices } from '../../services/services-context';
 import { BOARD_DRAFTS } from './editor/board-draft';
@@ -12,20 +12,21 @@ type PhotoServices = Pick<Services, 'database' | 'photoStore'>;
 
 /**
  * Returns texts that contain the name of each photo in use. Raw bodies include the boards that
- * the record store skips: those of a newer app version, and those of a signed-out account.
+ * the record store skips: those of a newer app version, and a signed-out account's boards
+ * and drafts.
  */
 async function listPhotoReferences(reader: DatabaseReader): Promise<string[]> {
   const boardRows = await reader.orm
     .select({ body: records.body })
     .from(records)
     .where(and(eq(records.collection, 'boards'), eq(records.deleted, false)));
-  const archivedBoardRows = await reader.orm
+  const archivedRows = await reader.orm
     .select({ body: archivedRecords.body })
     .from(archivedRecords)
-    .where(eq(archivedRecords.collection, 'boards'));
+    .where(inArray(archivedRecords.collection, ['boards', LOCAL_VALUE_COLLECTION]));
   const drafts = Object.values((await readLocalValue(reader, BOARD_DRAFTS)) ?? {});
   return [
-    ...[...boardRows, ...archivedBoardRows].map(({ body }) => body),
+    ...[...boardRows, ...archivedRows].map(({ body }) => body),
     ...drafts.flatMap(({ photo }) => photo?.photoFileName ?? []),
   ];
 }
