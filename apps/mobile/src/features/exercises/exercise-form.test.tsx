@@ -127,6 +127,12 @@ describe('values', () => {
     expect((await saveExercise(services)).addedKg).toBe(convertToKg(12.5, 'lb'));
   });
 
+  it('preselects a half crimp for a percentage of the maximum', async () => {
+    const services = await openForm({ gripPosition: undefined });
+    await press('% of max', 'radio');
+    expect((await saveExercise(services)).gripPosition).toBe('halfCrimp');
+  });
+
   it('replaces a percentage with a weight', async () => {
     const services = await openForm({ loadPercent: 80 });
     await press('Weight', 'radio');

@@ -50,6 +50,11 @@ export function LoadFields({ form }: ExerciseFieldsProps): ReactNode {
   function changeLoadMode(mode: LoadMode): void {
     form.setValue('isFeetDown', mode === 'feetDown', { shouldDirty: true });
     changeLoadPercent(mode === 'percent' ? (loadPercent ?? INITIAL_LOAD_PERCENT) : null);
+    // A max test applies to one grip position, so a percentage without one never resolves.
+    const needsGripPosition = mode === 'percent' && (movement === 'hang' || isLift);
+    if (needsGripPosition && form.getValues('gripPosition') === null) {
+      form.setValue('gripPosition', 'halfCrimp', { shouldDirty: true });
+    }
   }
 
   const loadMode = getLoadMode();
