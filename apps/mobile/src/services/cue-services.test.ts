@@ -100,8 +100,8 @@ describe('the background audio service', () => {
     volume: 1,
   };
 
-  async function startService(listener = jest.fn()) {
-    const service = createExpoBackgroundAudioService();
+  async function startService(listener = jest.fn(), isCallActive = () => false) {
+    const service = createExpoBackgroundAudioService(isCallActive);
     await service.start('Repeaters', listener);
     return service;
   }
@@ -130,6 +130,26 @@ describe('the background audio service', () => {
     expect(player).toMatchObject({ loop: true });
   });
 
+  it('reports a call that starts during playback as a stop', async () => {
+    const listener = jest.fn();
+    await startService(listener, jest.fn().mockReturnValueOnce(false).mockReturnValue(true));
+    const [[, emitStatus]] = player.addListener.mock.calls;
+
+    emitStatus({ playing: true, isBuffering: false });
+
+    expect(listener.mock.calls).toEqual([[false]]);
+  });
+
+  it('plays through a call that was active at the start', async () => {
+    const listener = jest.fn();
+    await startService(listener, () => true);
+    const [[, emitStatus]] = player.addListener.mock.calls;
+
+    emitStatus({ playing: true, isBuffering: false });
+
+    expect(listener.mock.calls).toEqual([[true]]);
+  });
+
   it('does not report the pause of a source change as a stop', async () => {
     const listener = jest.fn();
     await (await startService(listener)).playSegment(segment);
@@ -142,7 +162,7 @@ describe('the background audio service', () => {
   });
 
   it('uses the lock screen controls on Android only', async () => {
-    await createExpoBackgroundAudioService().start('Repeaters', jest.fn());
+    await createExpoBackgroundAudioService(() => false).start('Repeaters', jest.fn());
     const androidCalls = [[true, { title: 'Repeaters' }, { isLiveStream: true }]];
     expect(player.setActiveForLockScreen.mock.calls).toEqual(
       Platform.OS === 'android' ? androidCalls : [],
@@ -151,7 +171,7 @@ describe('the background audio service', () => {
 
   it('reports a stop, but neither loading nor buffering', async () => {
     const listener = jest.fn();
-    await createExpoBackgroundAudioService().start('Repeaters', listener);
+    await createExpoBackgroundAudioService(() => false).start('Repeaters', listener);
     const [[, emitStatus]] = player.addListener.mock.calls;
 
     emitStatus({ playing: false, isBuffering: false });
@@ -163,7 +183,7 @@ describe('the background audio service', () => {
   });
 
   it('releases a player that is stopped while it starts', async () => {
-    const service = createExpoBackgroundAudioService();
+    const service = createExpoBackgroundAudioService(() => false);
     await Promise.all([service.start('Repeaters', jest.fn()), service.stop()]);
     expect(player.release).toHaveBeenCalledTimes(1);
   });

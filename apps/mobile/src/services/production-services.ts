@@ -5,6 +5,7 @@ import { openDatabase } from '../database/database';
 import { openExpoSqliteConnection } from '../database/expo-sqlite-connection';
 import { createHttpApiService } from './api/http-api-service';
 import { nativeAppStateService } from './app-state';
+import { isAndroidCallActive } from './background-audio/call-state';
 import { createExpoBackgroundAudioService } from './background-audio/expo-background-audio-service';
 import { createExpoBeepService } from './beep/expo-beep-service';
 import { expoClipboardService } from './clipboard';
@@ -40,7 +41,7 @@ export async function createProductionServices(): Promise<Services> {
     createId: () => randomUUID(),
     api: createHttpApiService({ http }),
     appState: nativeAppStateService,
-    backgroundAudio: createExpoBackgroundAudioService(),
+    backgroundAudio: createExpoBackgroundAudioService(isAndroidCallActive),
     beeps: createExpoBeepService(),
     cacheStorage: AsyncStorage,
     clipboard: expoClipboardService,

@@ -22,7 +22,9 @@ function writeSegmentFile({ beeps, durationMs }: TrackSegment, fileIndex: number
   return file;
 }
 
-export function createExpoBackgroundAudioService(): BackgroundAudioService {
+export function createExpoBackgroundAudioService(
+  isCallActive: () => boolean,
+): BackgroundAudioService {
   const mutex = new Mutex();
   let playback: { player: AudioPlayer; subscription: { remove: () => void } } | undefined;
   let hasSourcePlayed = false;
@@ -68,7 +70,17 @@ export function createExpoBackgroundAudioService(): BackgroundAudioService {
         });
 
         hasSourcePlayed = false;
+        // A climber who starts or resumes during a call has chosen to train through it.
+        let wasCallActive = isCallActive();
         const subscription = player.addListener('playbackStatusUpdate', (status) => {
+          const isCallActiveNow = isCallActive();
+          const hasCallStarted = isCallActiveNow && !wasCallActive;
+          wasCallActive = isCallActiveNow;
+          if (hasCallStarted) {
+            player.pause();
+            return listener(false);
+          }
+
           hasSourcePlayed ||= status.playing && performance.now() >= graceEndMs;
           // A player also reports `playing: false` while it loads and between two loops.
           if (status.playing || (hasSourcePlayed && !status.isBuffering)) listener(status.playing);
