@@ -50,6 +50,7 @@ export default defineConfig(
     },
   },
   { files: ['**/*.{ts,tsx,mts,js,mjs}'], extends: [typescriptEslint.configs.strict] },
+  { files: ['apps/mobile/test/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: TYPESCRIPT_FILES,

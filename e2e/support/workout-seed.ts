@@ -1,5 +1,5 @@
 import type { Exercise } from '@hangboard/core';
-import { buildDailyPlanRecords } from '@hangboard/core/testing/runner';
+import { buildDailyPlanRecords } from '@hangboard/core/testing';
 
 import type { Seed } from '../../apps/mobile/dev/seed-app';
 

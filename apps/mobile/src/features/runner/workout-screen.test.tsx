@@ -1,11 +1,13 @@
 import { getGripPair } from '@hangboard/boards/testing';
 import type { Exercise } from '@hangboard/core';
-import { buildExercise, buildWorkout, buildWorkoutExercise } from '@hangboard/core/testing';
 import {
   buildDailyPlanRecords,
+  buildExercise,
+  buildWorkout,
+  buildWorkoutExercise,
   REPEATER_EXERCISE,
   SHORT_EXERCISE,
-} from '@hangboard/core/testing/runner';
+} from '@hangboard/core/testing';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 

@@ -1,9 +1,5 @@
 import { createWorkoutDraft, getCountdownSec, pauseRunner } from '@hangboard/core';
-import {
-  buildRunnerSession,
-  REPEATER_EXERCISE,
-  SHORT_EXERCISE,
-} from '@hangboard/core/testing/runner';
+import { buildRunnerSession, REPEATER_EXERCISE, SHORT_EXERCISE } from '@hangboard/core/testing';
 
 import { advanceClocksOnly, startTestRunner } from '../../../../test/start-test-runner';
 import type { RunnerController } from './runner-controller';
