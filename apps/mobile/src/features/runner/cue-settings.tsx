@@ -35,9 +35,10 @@ function VolumeRow(): ReactNode {
       <Text variant="bodyStrong">Volume · {volumePercent} %</Text>
       <Row gap="md">
         <Slider
-          // Slider passes its props to the native view, which does not know the `aria-*` names.
+          // Slider passes its props on unchanged, and the native view reads only `accessibility*`.
           accessibilityLabel="Volume"
           accessibilityValue={{ min: 0, max: 100, now: volumePercent }}
+          aria-valuenow={volumePercent}
           value={voiceVolume}
           step={0.05}
           tapToSeek
